@@ -1,0 +1,49 @@
+import { TZDate } from '@date-fns/tz/date';
+import { z } from 'zod';
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+const ZONE_RULE = 'timeZone must be an IANA time zone, such as Europe/Paris.';
+
+function isTimeZone(name: string): boolean {
+  try {
+    new Intl.DateTimeFormat('en', { timeZone: name });
+    return true;
+  } catch {
+    return false;
+  }
+}
+
+export const timeZoneSchema = z
+  .string(ZONE_RULE)
+  .regex(/^[A-Za-z][\w+/-]{0,63}$/, { error: ZONE_RULE, abort: true })
+  .refine(isTimeZone, ZONE_RULE);
+
+/** The calendar date (`2026-02-03`) at an instant, in a zone or else on this device. */
+export function localDateOf(instant: Date | string | number, timeZone?: string): string {
+  const moment = new Date(instant);
+  const local = timeZone ? new TZDate(moment, timeZone) : moment;
+  const utcNoon = Date.UTC(local.getFullYear(), local.getMonth(), local.getDate(), 12);
+  return new Date(utcNoon).toISOString().slice(0, 10);
+}
+
+/** Plain dates have no zone, so counting days in UTC is exact. */
+export function addDaysTo(date: string, days: number): string {
+  return new Date(Date.parse(date) + days * DAY_MS).toISOString().slice(0, 10);
+}
+
+export function daysBetween(earlier: string, later: string): number {
+  return Math.round((Date.parse(later) - Date.parse(earlier)) / DAY_MS);
+}
+
+/** The Monday on or before a date. */
+export function weekStartOf(date: string): string {
+  return addDaysTo(date, -((new Date(date).getUTCDay() + 6) % 7));
+}
+
+/** A device clock more than 5 minutes ahead is wrong, so its time becomes the time of receipt. */
+export function notAheadOf(instant: string, now: Date): string {
+  return Date.parse(instant) - now.getTime() > 5 * MINUTE_MS ? now.toISOString() : instant;
+}

@@ -1,0 +1,16 @@
+import { z } from 'zod';
+
+export const KG_PER_LB = 0.45359237;
+
+export const unitSchema = z.enum(['kg', 'lb'], 'unit must be kg or lb.');
+export type Unit = z.output<typeof unitSchema>;
+
+/** Unrounded, so that `fromKg` gives back exactly what was typed. */
+export function toKg(value: number, unit: Unit): number {
+  return unit === 'kg' ? value : value * KG_PER_LB;
+}
+
+/** In the unit, to two decimals. */
+export function fromKg(kg: number, unit: Unit): number {
+  return Math.round((unit === 'kg' ? kg : kg / KG_PER_LB) * 100) / 100;
+}
