@@ -1,0 +1,72 @@
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+
+import { makeStyles, spacing } from '@/theme';
+
+import { CountBadge, withCount } from './CountBadge';
+import { Icon, type IconName } from './Icon';
+import { Text } from './Text';
+import { Touchable } from './Touchable';
+
+export type Tab<Key extends string = string> = {
+  key: Key;
+  label: string;
+  icon: IconName;
+  activeIcon: IconName;
+  badge?: number;
+};
+
+type TabBarProps<Key extends string> = {
+  tabs: readonly Tab<Key>[];
+  activeKey: string | undefined;
+  onSelect: (key: Key) => void;
+};
+
+export function TabBar<Key extends string>({
+  tabs,
+  activeKey,
+  onSelect,
+}: TabBarProps<Key>): ReactElement {
+  const styles = useStyles();
+  const insets = useSafeAreaInsets();
+  return (
+    <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
+      {tabs.map(({ key, label, icon, activeIcon, badge }) => {
+        const active = key === activeKey;
+        const tone = active ? 'accent' : 'muted';
+        return (
+          <Touchable
+            key={key}
+            role="tab"
+            aria-label={withCount(label, badge)}
+            aria-selected={active}
+            accessibilityShowsLargeContentViewer
+            accessibilityLargeContentTitle={label}
+            onPress={() => onSelect(key)}
+            style={styles.tab}
+          >
+            <View>
+              <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
+              <CountBadge count={badge} />
+            </View>
+            <Text variant="labelSmall" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
+              {label}
+            </Text>
+          </Touchable>
+        );
+      })}
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  bar: {
+    flexDirection: 'row',
+    borderTopWidth: 1,
+    borderTopColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  // Growing from a wide base keeps the tabs near equal while a long label still fits at 320 px.
+  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+}));

@@ -1,0 +1,2 @@
+/** A next step that a part offers as a button. */
+export type Action = { label: string; onPress: () => void };
