@@ -1,0 +1,2 @@
+export { createJobQueue, type JobQueue } from './queue';
+export type { Job } from './runner';
