@@ -1,0 +1,52 @@
+// Builds the browser app into apps/mobile/dist. QUICK_BUILD=1 skips the compressed copies.
+import { readdir, readFile, writeFile } from 'node:fs/promises';
+import { join } from 'node:path';
+import { promisify } from 'node:util';
+import { brotliCompress, constants, gzip } from 'node:zlib';
+
+import { generateSW } from 'workbox-build';
+
+import { appDirectory, expo } from './expo';
+
+const dist = join(appDirectory, 'dist');
+
+async function writeServiceWorker(): Promise<void> {
+  const { warnings } = await generateSW({
+    swDest: join(dist, 'sw.js'),
+    globDirectory: dist,
+    globPatterns: ['**/*.{html,js,css,ttf,png,webmanifest}'],
+    globIgnores: ['keep-earlier-builds.js'],
+    maximumFileSizeToCacheInBytes: 8 * 1024 * 1024,
+    dontCacheBustURLsMatching: /[.-][0-9a-f]{32}[.@]/,
+    navigateFallback: '/index.html',
+    navigateFallbackDenylist: [/^\/api(\/|$)/, /^\/\.well-known\//],
+    skipWaiting: true,
+    clientsClaim: true,
+    importScripts: ['keep-earlier-builds.js'],
+    runtimeCaching: [
+      { urlPattern: /\/_expo\//, handler: 'CacheFirst', options: { cacheName: 'earlier-builds' } },
+    ],
+    inlineWorkboxRuntime: true,
+    sourcemap: false,
+    mode: 'production',
+  });
+  // A warning means that a file was left out, and the app would not start offline.
+  if (warnings.length > 0) throw new Error(warnings.join('\n'));
+}
+
+async function writeCompressedCopies(file: string): Promise<void> {
+  const bytes = await readFile(file);
+  const params = { [constants.BROTLI_PARAM_QUALITY]: 9 };
+  await writeFile(`${file}.br`, await promisify(brotliCompress)(bytes, { params }));
+  await writeFile(`${file}.gz`, await promisify(gzip)(bytes, { level: 9 }));
+}
+
+// A browser talks to the server that served it, whatever address the phones were given.
+expo(['export', '--platform', 'web', '--output-dir', dist], { EXPO_PUBLIC_API_URL: '' });
+await writeServiceWorker();
+
+if (process.env.QUICK_BUILD !== '1') {
+  const files = await readdir(dist, { recursive: true });
+  const compressible = files.filter((file) => /\.(js|css|html|ttf)$/.test(file));
+  await Promise.all(compressible.map((file) => writeCompressedCopies(join(dist, file))));
+}
