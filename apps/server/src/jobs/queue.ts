@@ -61,6 +61,11 @@ export function createJobQueue(
     await (cron === undefined ? boss.unschedule(name) : boss.schedule(name, cron));
   }
 
+  async function retire(name: string, runner: Runner): Promise<void> {
+    const isRunOwed = await runner.stop();
+    if (isRunOwed) await boss.send(name, {}).catch((error: unknown) => onError(error, name));
+  }
+
   return {
     start: async (jobs) => {
       // Servers that create pg-boss's tables at the same moment can deadlock.
@@ -79,12 +84,7 @@ export function createJobQueue(
     stop: async () => {
       const stopping = [...runners];
       runners.clear();
-      await boss.stop();
-      await Promise.all(
-        stopping.map(async ([name, runner]) => {
-          if (await runner.stop()) await boss.send(name, {}).catch((error) => onError(error, name));
-        }),
-      );
+      await Promise.all([boss.stop(), ...stopping.map(([name, runner]) => retire(name, runner))]);
       while (statements.size > 0) await Promise.allSettled(statements);
     },
   };
