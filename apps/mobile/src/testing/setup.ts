@@ -37,3 +37,5 @@ jest.mock('expo-secure-store', () => {
     deleteItemAsync: async (key: string) => void secrets.delete(key),
   };
 });
+
+jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');

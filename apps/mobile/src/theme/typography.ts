@@ -9,7 +9,7 @@ export const typography = {
   bodyLarge: { fontFamily: fonts.regular, fontSize: 16, lineHeight: 22 },
   labelLarge: { fontFamily: fonts.semibold, fontSize: 16, lineHeight: 22 },
   body: { fontFamily: fonts.regular, fontSize: 14, lineHeight: 20 },
-  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20 },
+  label: { fontFamily: fonts.semibold, fontSize: 14, lineHeight: 20, letterSpacing: -0.15 },
   caption: { fontFamily: fonts.regular, fontSize: 12, lineHeight: 16 },
   labelSmall: { fontFamily: fonts.semibold, fontSize: 12, lineHeight: 16 },
   figureSmall: { fontFamily: fonts.figure, fontSize: 20, lineHeight: 24 },

@@ -48,7 +48,7 @@ export function Button({
       {...rest}
     >
       {loading && <ActivityIndicator aria-hidden color={colors[tone]} />}
-      {icon && !loading && <Icon name={icon} size={large ? 20 : 18} tone={tone} />}
+      {icon && !loading && <Icon name={icon} size={large ? 20 : 16} tone={tone} />}
       <Text variant={large ? 'labelLarge' : 'label'} tone={tone} align="center">
         {label}
       </Text>
@@ -66,7 +66,7 @@ const useStyles = makeStyles((colors) => {
     button: {
       flexDirection: 'row',
       alignItems: 'center',
-      gap: 6,
+      gap: spacing.xs,
       paddingVertical: spacing.sm,
       borderRadius: radii.button,
     },
@@ -77,7 +77,7 @@ const useStyles = makeStyles((colors) => {
     ghost: {},
     onHero: { backgroundColor: colors.heroFill },
     small: { paddingHorizontal: spacing.md },
-    medium: { minHeight: 48, paddingHorizontal: spacing.md },
-    large: { minHeight: sizes.gymTouch, paddingHorizontal: spacing.lg },
+    medium: { minHeight: 48, paddingHorizontal: spacing.sm },
+    large: { minHeight: sizes.gymTouch, gap: spacing.sm, paddingHorizontal: spacing.lg },
   };
 });

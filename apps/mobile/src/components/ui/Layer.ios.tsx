@@ -8,10 +8,10 @@ import type { LayerProps } from './layer.types';
  * Covers the app with a plain view on the window. iOS presents one modal at a time, so a `Modal`
  * would block a second sheet, and the photo picker or share sheet that a choice opens.
  */
-export function Layer({ onDismiss, children }: LayerProps): ReactElement {
+export function Layer({ covered, onDismiss, children }: LayerProps): ReactElement {
   return (
     <FullWindowOverlay unstable_accessibilityContainerViewIsModal>
-      <View onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
+      <View aria-hidden={covered} onAccessibilityEscape={onDismiss} style={StyleSheet.absoluteFill}>
         {children}
       </View>
     </FullWindowOverlay>

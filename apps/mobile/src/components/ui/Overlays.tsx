@@ -9,13 +9,15 @@ import { RowGroup } from './RowGroup';
 import { Sheet } from './Sheet';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
+import { useAnyLayerOpen } from './useLayerOrder';
 
 /** Draws `confirm`, `choose` and `toast`. The root layout mounts it once, after the screens. */
 export function Overlays(): ReactElement {
   const open = usePrompt((state) => state.open);
+  const covered = useAnyLayerOpen();
   return (
     <>
-      <ToastHost />
+      <ToastHost covered={covered} />
       {open && (
         <Sheet key={open.id} title={open.prompt.title} onClose={open.dismiss}>
           {open.prompt.message ? <Text tone="muted">{open.prompt.message}</Text> : null}

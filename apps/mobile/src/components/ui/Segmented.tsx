@@ -3,6 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, radii, spacing } from '@/theme';
 
+import { useColumnWidth } from './AppFrame';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -25,6 +26,7 @@ export function Segmented<Value extends string | number>({
   style,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
+  const crowded = useColumnWidth() < 360 && options.length > 3;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {
@@ -43,7 +45,7 @@ export function Segmented<Value extends string | number>({
               {option.icon ? (
                 <Icon name={option.icon} tone={tone} />
               ) : (
-                <Text variant="label" tone={tone} align="center">
+                <Text variant={crowded ? 'labelSmall' : 'label'} tone={tone} align="center">
                   {option.label}
                 </Text>
               )}
@@ -67,7 +69,7 @@ const useStyles = makeStyles((colors) => ({
     flexGrow: 1,
     alignItems: 'center',
     justifyContent: 'center',
-    paddingHorizontal: spacing.xs,
+    paddingHorizontal: 2,
     borderRadius: radii.button - 3,
   },
   iconFace: { paddingHorizontal: spacing.md },

@@ -19,6 +19,7 @@ import { Layer } from './Layer';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useEntrance } from './useEntrance';
+import { useCovered } from './useLayerOrder';
 
 type SheetProps = {
   /** Leave it out to show the sheet for as long as it is mounted. */
@@ -40,6 +41,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useEntrance(160);
+  const covered = useCovered();
 
   // A keyboard left open by the screen below would cover the sheet. The field is noted during the
   // first render, before a field of the sheet can take the focus.
@@ -49,7 +51,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
   useEffect(() => fieldBelow?.blur(), [fieldBelow]);
 
   return (
-    <Layer label={title} onDismiss={onClose}>
+    <Layer covered={covered} label={title} onDismiss={onClose}>
       <KeyboardAvoidingView
         behavior="padding"
         keyboardVerticalOffset={-insets.bottom}
@@ -84,7 +86,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
           {footer ? <View style={styles.footer}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
-      <ToastHost />
+      <ToastHost covered={covered} />
     </Layer>
   );
 }

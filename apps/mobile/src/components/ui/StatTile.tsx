@@ -1,7 +1,7 @@
-import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { useState, type ReactElement } from 'react';
+import { StyleSheet, useWindowDimensions } from 'react-native';
 
-import { spacing } from '@/theme';
+import { spacing, typography } from '@/theme';
 
 import { Card } from './Card';
 import { Row } from './Flex';
@@ -14,15 +14,29 @@ type StatTileProps = {
   onPress?: () => void;
 };
 
+/** The width of a digit of the condensed face, as a share of its size. */
+const DIGIT_WIDTH = 0.46;
+
 /** Tiles share the width of a `Row` equally. */
 export function StatTile({ label, value, unit, onPress }: StatTileProps): ReactElement {
+  const [width, setWidth] = useState(Infinity);
+  const { fontScale } = useWindowDimensions();
+  // A long figure shrinks to fit. Browsers have no `adjustsFontSizeToFit`.
+  const fitting = width / (String(value).length * DIGIT_WIDTH * fontScale);
+  const fontSize = Math.min(typography.figureLarge.fontSize, Math.max(12, fitting));
   return (
     <Card onPress={onPress} style={styles.tile}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
-      <Row wrap align="baseline" gap="none" style={styles.reading}>
-        <Text variant="figureLarge" numberOfLines={1} adjustsFontSizeToFit>
+      <Row
+        wrap
+        align="baseline"
+        gap="xs"
+        style={styles.reading}
+        onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width || Infinity)}
+      >
+        <Text variant="figureLarge" style={{ fontSize }}>
           {value}
         </Text>
         {unit ? (
@@ -44,5 +58,5 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingBottom: spacing.sm,
   },
-  reading: { columnGap: spacing.xs },
+  reading: { marginTop: 'auto' },
 });

@@ -1,4 +1,4 @@
-import { useEffect, useId, type ReactElement } from 'react';
+import { useEffect, type ReactElement } from 'react';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
@@ -15,17 +15,10 @@ const DECIDING_MS = 8000;
 const HEADER_HEIGHT = 72;
 
 /** The app and each open sheet hold one host, and the topmost draws the toast. */
-export function ToastHost(): ReactElement {
+export function ToastHost({ covered }: { covered: boolean }): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
-  const id = useId();
-  const shown = useToasts(({ hosts, current }) => (hosts.at(-1) === id ? current : undefined));
-
-  useEffect(() => {
-    useToasts.setState(({ hosts }) => ({ hosts: [...hosts, id] }));
-    return () =>
-      useToasts.setState(({ hosts }) => ({ hosts: hosts.filter((host) => host !== id) }));
-  }, [id]);
+  const shown = useToasts(({ current }) => (covered ? undefined : current));
 
   return (
     <View role="status" style={[styles.host, { top: insets.top + HEADER_HEIGHT }]}>

@@ -10,16 +10,24 @@ import {
 
 import { sizes } from '@/theme';
 
+import { spaceKeyProps } from './spaceKey';
+
 export type TouchableProps = Omit<PressableProps, 'style'> & {
   style?: StyleProp<ViewStyle>;
   ref?: Ref<View>;
 };
 
 /** The base of everything that can be tapped: a thumb-sized button that dims while pressed. */
-export function Touchable({ style, disabled, ...rest }: TouchableProps): ReactElement {
+export function Touchable({
+  role = 'button',
+  style,
+  disabled,
+  ...rest
+}: TouchableProps): ReactElement {
   return (
     <Pressable
-      role="button"
+      role={role}
+      {...spaceKeyProps(role)}
       disabled={disabled}
       style={({ pressed }) => [
         styles.target,

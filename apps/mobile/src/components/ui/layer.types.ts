@@ -1,3 +1,8 @@
 import type { ReactNode } from 'react';
 
-export type LayerProps = { label: string; onDismiss: () => void; children: ReactNode };
+export type LayerProps = {
+  label: string;
+  covered: boolean;
+  onDismiss: () => void;
+  children: ReactNode;
+};

@@ -7,8 +7,7 @@ type ToastOptions = { action?: Action; tone?: 'neutral' | 'better' | 'danger' };
 
 export type Toast = ToastOptions & { id: number; message: string };
 
-/** `hosts` lists the mounted places that can draw a toast; the last is the topmost. */
-export const useToasts = create<{ current?: Toast; hosts: string[] }>(() => ({ hosts: [] }));
+export const useToasts = create<{ current?: Toast }>(() => ({}));
 
 let lastId = 0;
 
