@@ -14,3 +14,9 @@ export function toKg(value: number, unit: Unit): number {
 export function fromKg(kg: number, unit: Unit): number {
   return Math.round((unit === 'kg' ? kg : kg / KG_PER_LB) * 100) / 100;
 }
+
+/** The values of two decimals in a unit that lie inside a range in kg. */
+export function rangeIn(unit: Unit, minKg: number, maxKg: number): { min: number; max: number } {
+  const hundredthKg = toKg(1, unit) / 100;
+  return { min: Math.ceil(minKg / hundredthKg) / 100, max: Math.floor(maxKg / hundredthKg) / 100 };
+}
