@@ -1,0 +1,4 @@
+export * from './bests';
+export * from './derive';
+export * from './live';
+export * from './measure';
