@@ -1,0 +1,3 @@
+export { catalogueExercise, catalogueExercises } from './entries';
+export * from './match';
+export * from './search';
