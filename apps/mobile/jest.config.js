@@ -14,6 +14,10 @@ const project = (platform) => ({
   },
   modulePathIgnorePatterns: ['<rootDir>/dist'],
   setupFilesAfterEnv: ['<rootDir>/src/testing/setup.ts'],
+  // The preset compiles only .js and .ts files, and d3 comes as .mjs.
+  transform: {
+    '\\.mjs$': ['babel-jest', { caller: { name: 'metro', bundler: 'metro', platform } }],
+  },
   transformIgnorePatterns: transformIgnorePatterns.map((pattern) =>
     pattern.replace('(?!(', `(?!(${untranspiled}|`),
   ),
