@@ -1,0 +1,4 @@
+export * from './bodyweights';
+export * from './changes';
+export * from './exercises';
+export * from './workouts';
