@@ -1,0 +1,60 @@
+import multipart from '@fastify/multipart';
+import swagger from '@fastify/swagger';
+import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
+import {
+  jsonSchemaTransform,
+  serializerCompiler,
+  validatorCompiler,
+} from 'fastify-type-provider-zod';
+
+import type { Context } from './context';
+import { createRouter } from './http/router';
+import { serveWebApp } from './http/web-app';
+import { explainError, MAX_JSON_BYTES } from './middlewares/explain-error';
+import { protect } from './middlewares/protections';
+import { serveSockets } from './realtime/socket-route';
+import { version } from './version';
+
+/** Scripts often send the JSON content type on every call, with a body or without. */
+function allowEmptyJson(app: FastifyInstance): void {
+  const parseJson = app.getDefaultJsonParser('error', 'error');
+  app.addContentTypeParser<string>(
+    'application/json',
+    { parseAs: 'string' },
+    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
+  );
+}
+
+/** Builds the server without listening, so tests can call it directly. */
+export async function buildApp(context: Context): Promise<FastifyInstance> {
+  const app = Fastify({
+    loggerInstance: context.log as FastifyBaseLogger,
+    bodyLimit: MAX_JSON_BYTES,
+    trustProxy: (_address, hop) => hop < context.settings.TRUSTED_PROXIES,
+    frameworkErrors: (error, request, reply) => app.errorHandler(error, request, reply),
+  }) as FastifyInstance;
+
+  app.setValidatorCompiler(validatorCompiler);
+  app.setSerializerCompiler(serializerCompiler);
+  app.setErrorHandler((error, request, reply) => {
+    const { status, body } = explainError(error, request.log);
+    return reply.code(status).type('application/json').send(body);
+  });
+  allowEmptyJson(app);
+
+  await protect(app, context.settings);
+  await app.register(multipart);
+  await app.register(swagger, {
+    openapi: {
+      info: { title: 'Social Gym', version },
+      components: { securitySchemes: { bearer: { type: 'http', scheme: 'bearer' } } },
+    },
+    transform: jsonSchemaTransform,
+  });
+  await serveSockets(app, context);
+
+  const router = createRouter(app, context);
+  for (const feature of context.features) await feature.routes?.(router, context);
+  await serveWebApp(app);
+  return app;
+}

@@ -1,0 +1,34 @@
+#!/usr/bin/env node
+import { Command } from 'commander';
+
+import { readSettings } from './config/settings';
+import { openContext } from './context';
+import { addDemoCommand } from './demo/demo.command';
+import type { WithContext } from './feature';
+import { features } from './modules';
+import { serveUntilStopped } from './server';
+import { version } from './version';
+
+const withContext: WithContext = async (work) => {
+  const context = await openContext(readSettings(process.env), features);
+  try {
+    await work(context);
+  } finally {
+    await context.database.close();
+  }
+};
+
+const program = new Command('social-gym').version(version);
+program
+  .command('serve')
+  .description('serve the API and the browser app')
+  .action(async () => serveUntilStopped(await openContext(readSettings(process.env), features)));
+addDemoCommand(program);
+for (const feature of features) feature.commands?.(program, withContext);
+
+try {
+  await program.parseAsync();
+} catch (error) {
+  console.error((error as Error).message);
+  process.exitCode = 1;
+}

@@ -1,0 +1,84 @@
+import { join } from 'node:path';
+
+import { pino, type Logger } from 'pino';
+
+import type { Settings } from './config/settings';
+import { loadSigner, type Signer } from './config/signer';
+import { openDatabase, type Database } from './db/database';
+import { migrate } from './db/migrate';
+import type { Db } from './db/sql';
+import type { Feature } from './feature';
+import { openFileStore, type FileStore } from './files/store';
+import { createJobQueue, type JobQueue } from './jobs/queue';
+import { Sockets } from './realtime/sockets';
+
+/** Everything that a module needs from outside itself. */
+export interface Context {
+  settings: Settings;
+  database: Database;
+  /** Inside a transaction use the transaction: the embedded database has one connection. */
+  db: Db;
+  /** The only clock. Rules never read `Date.now()` or SQL's `now()`, so tests can move time. */
+  now(): Date;
+  signer: Signer;
+  files: FileStore;
+  jobs: JobQueue;
+  sockets: Sockets;
+  features: Feature[];
+  log: Logger;
+}
+
+function createLog(level: Settings['LOG_LEVEL']): Logger {
+  return pino({
+    level,
+    serializers: {
+      // Queries hold signatures and database errors hold row values, so neither is logged.
+      req: ({ method, url }: { method: string; url: string }) => ({
+        method,
+        path: url.split('?')[0],
+      }),
+      err: ({ code, stack }: NodeJS.ErrnoException) => ({ code, stack }),
+    },
+  });
+}
+
+function openFiles(settings: Settings): FileStore {
+  const { S3_URL: url, S3_REGION: region } = settings;
+  const { S3_ACCESS_KEY_ID: accessKeyId = '', S3_SECRET_ACCESS_KEY: secretAccessKey = '' } =
+    settings;
+  return openFileStore({
+    directory: join(settings.DATA_DIR, 'media'),
+    s3: url ? { url, region, accessKeyId, secretAccessKey } : undefined,
+  });
+}
+
+export async function openContext(
+  settings: Settings,
+  features: Feature[],
+  now: () => Date = () => new Date(),
+): Promise<Context> {
+  const log = createLog(settings.LOG_LEVEL);
+  const database = await openDatabase({
+    url: settings.DATABASE_URL,
+    directory: join(settings.DATA_DIR, 'database'),
+    onError: (err) => log.error({ err }, 'Database connection failed'),
+  });
+  try {
+    await migrate(database.knex);
+    return {
+      settings,
+      database,
+      db: database.knex,
+      now,
+      signer: await loadSigner(database.knex),
+      files: openFiles(settings),
+      jobs: createJobQueue(database, (err, job) => log.error({ err, job }, 'Job failed')),
+      sockets: new Sockets(),
+      features,
+      log,
+    };
+  } catch (error) {
+    await database.close();
+    throw error;
+  }
+}

@@ -1,0 +1,54 @@
+import { ID, LIFTER } from './columns';
+
+export const accounts = `
+create table instance (
+  singleton boolean primary key default true check (singleton),
+  secret text not null
+);
+
+-- The profile columns are null until Onboarding is done.
+create table users (
+  id ${ID} primary key,
+  email text not null unique,
+  password_hash text,
+  handle ${ID} unique,
+  display_name text,
+  avatar_media_id ${ID},
+  birth_date date,
+  gender text check (gender in ('male', 'female', 'undisclosed')),
+  unit text not null default 'kg' check (unit in ('kg', 'lb')),
+  time_zone text not null default 'UTC',
+  privacy text not null default 'public' check (privacy in ('public', 'followers')),
+  role text not null default 'lifter' check (role in ('lifter', 'moderator')),
+  banned boolean not null default false,
+  -- The latest entry of the bodyweight log.
+  bodyweight_kg double precision,
+  bodyweight_on date,
+  -- As last granted; the clock turns it into grace and expired.
+  subscription_status text check (subscription_status in ('trial', 'active', 'expired')),
+  subscription_plan text check (subscription_plan in ('monthly', 'annual')),
+  subscription_expires_at timestamptz,
+  -- Counts the changes to workouts, custom exercises and bodyweights, for devices to follow.
+  history_version bigint not null default 0,
+  created_at timestamptz not null,
+  deleted_at timestamptz
+);
+
+-- One per signed-in device. generation is that of the newest refresh token that was used.
+create table sessions (
+  id ${ID} primary key,
+  user_id ${LIFTER},
+  generation integer not null default 0,
+  used_at timestamptz not null
+);
+create index on sessions (user_id);
+
+-- Every period of a trial or a plan, grace included.
+create table entitlements (
+  user_id ${LIFTER},
+  kind text not null check (kind in ('trial', 'paid')),
+  starts_at timestamptz not null,
+  ends_at timestamptz not null
+);
+create index on entitlements (user_id);
+`;

@@ -1,0 +1,48 @@
+import type { AddressInfo } from 'node:net';
+
+import { buildApp } from './app';
+import type { Context } from './context';
+
+export interface RunningServer {
+  url: string;
+  /** Finishes the requests and jobs under way, then closes the database. */
+  stop(): Promise<void>;
+}
+
+/** How long a slow upload or download may hold up a shutdown. */
+const SHUTDOWN_GRACE_MS = 10_000;
+
+export async function startServer(context: Context): Promise<RunningServer> {
+  const { HOST: host, PORT: port, PUBLIC_URL: publicUrl } = context.settings;
+  const app = await buildApp(context);
+  const stop = async (): Promise<void> => {
+    const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    await Promise.all([app.close(), context.jobs.stop()]);
+    clearTimeout(cutOff);
+    await context.database.close();
+  };
+
+  try {
+    await context.jobs.start(
+      context.features
+        .flatMap((feature) => feature.jobs ?? [])
+        .map((job) => ({ ...job, run: () => job.run(context) })),
+    );
+    await app.listen({ host, port });
+  } catch (error) {
+    await stop();
+    throw error;
+  }
+
+  // Passkeys work on `localhost` but not on a bare address.
+  const name = ['127.0.0.1', '0.0.0.0', '::'].includes(host) ? 'localhost' : host;
+  return { url: publicUrl ?? `http://${name}:${(app.server.address() as AddressInfo).port}`, stop };
+}
+
+/** Serves until the process is told to end. */
+export async function serveUntilStopped(context: Context): Promise<void> {
+  const server = await startServer(context);
+  console.log(`Social Gym is running at ${server.url}`);
+  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await server.stop();
+}
