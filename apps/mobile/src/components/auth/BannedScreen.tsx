@@ -1,0 +1,3 @@
+export function BannedScreen(): null {
+  return null;
+}

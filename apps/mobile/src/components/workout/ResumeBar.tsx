@@ -1,0 +1,3 @@
+export function ResumeBar(): null {
+  return null;
+}

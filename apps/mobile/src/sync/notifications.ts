@@ -1,0 +1,3 @@
+export function startNotifications(): () => void {
+  return () => {};
+}

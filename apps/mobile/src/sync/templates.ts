@@ -1,0 +1,3 @@
+export function startTemplates(): () => void {
+  return () => {};
+}

@@ -1,0 +1,3 @@
+export function startUploads(): () => void {
+  return () => {};
+}
