@@ -1,6 +1,5 @@
 import type { Knex } from 'knex';
 
-// @ts-ignore The schema arrives in the next commit.
 import { migrations as releasedMigrations } from './migrations';
 import { execute, query, queryOne, raw, sql, type Db } from './sql';
 

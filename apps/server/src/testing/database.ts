@@ -8,7 +8,6 @@ import pg from 'pg';
 
 import { openDatabase, type Database, type DatabaseOptions } from '../db/database';
 import { migrate } from '../db/migrate';
-// @ts-ignore The schema arrives in the next commit.
 import { migrations } from '../db/migrations';
 import { serverRoot } from '../paths';
 
