@@ -1,0 +1,5 @@
+export interface RestAlarm {
+  /** Milliseconds since the epoch. */
+  endsAt: number;
+  message: string;
+}
