@@ -8,6 +8,10 @@ export const MAX_MEDIA_BYTES: Record<MediaType, number> = { photo: 10 * MB, vide
 export const MAX_MEDIA_PIXELS = 50 * MEGAPIXEL;
 export const MAX_VIDEO_SECONDS = 60;
 
+/** The longer side, in pixels, at which pictures are kept. */
+export const PHOTO_EDGE = 2048;
+export const POSTER_EDGE = 1280;
+
 /** What is known of a file. A picker leaves some of it out, and what is unknown passes. */
 export interface MediaFacts {
   mediaType: MediaType;

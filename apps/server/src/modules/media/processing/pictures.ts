@@ -1,5 +1,6 @@
 import { readFile, writeFile } from 'node:fs/promises';
 
+import { POSTER_EDGE } from '@social-gym/domain/media';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
@@ -9,8 +10,6 @@ import { blameFile, enforceLimits, MediaRefusal, TIMED_OUT } from './refusal';
 
 export const PICTURE_CONTENT_TYPE = 'image/jpeg';
 export const THUMBNAIL_CONTENT_TYPE = 'image/webp';
-export const PHOTO_EDGE = 2048;
-export const POSTER_EDGE = 1280;
 
 /** A third of a 390 pt screen at 3x. */
 const THUMBNAIL_EDGE = 390;

@@ -1,13 +1,13 @@
+import { PHOTO_EDGE, POSTER_EDGE } from '@social-gym/domain/media';
+
 import { Lane } from './lane';
 import { type NewPath, withOutputFiles } from './output-files';
 import {
   drawPlainPoster,
   openImage,
   openPixels,
-  PHOTO_EDGE,
   type Picture,
   PICTURE_CONTENT_TYPE,
-  POSTER_EDGE,
   writePicture,
 } from './pictures';
 import { MediaRefusal } from './refusal';

@@ -1,12 +1,13 @@
 import { rm } from 'node:fs/promises';
 import { resolve } from 'node:path';
 
+import { POSTER_EDGE } from '@social-gym/domain/media';
 import type { Input } from 'mediabunny';
 
 import { runFfmpeg } from './ffmpeg';
 import { withVideo } from './open-video';
 import { withOutputFiles } from './output-files';
-import { openImage, POSTER_EDGE, type Size, writePicture } from './pictures';
+import { openImage, type Size, writePicture } from './pictures';
 
 export interface TranscodeTask {
   /** A video that the media processor wrote. */
