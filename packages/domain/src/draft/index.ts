@@ -1,5 +1,6 @@
 export * from './draft';
 export * from './entries';
+export * from './equipment';
 export * from './fields';
 export * from './finish';
 export * from './plan';

@@ -23,7 +23,7 @@ function Falling({ piece, left }: { piece: Piece; left: SharedValue<number> }): 
 }
 
 /** Drops the pieces into their places. */
-export function Confetti({ pieces }: { pieces: Piece[] }): ReactElement {
+export function FallingConfetti({ pieces }: { pieces: Piece[] }): ReactElement {
   const left = useSharedValue(1);
   useEffect(() => {
     left.set(withTiming(0, { duration: FALL_MS, easing: Easing.out(Easing.cubic) }));

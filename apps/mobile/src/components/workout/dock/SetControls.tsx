@@ -1,0 +1,125 @@
+import {
+  fieldError,
+  fieldText,
+  liftOf,
+  nudgeReps,
+  nudgeWeight,
+  placeOf,
+  selectFirstUnticked,
+  setError,
+  type DraftSet,
+  type SetField,
+} from '@social-gym/domain/draft';
+import type { Equipment } from '@social-gym/domain/exercise';
+import { verdictOf, type Gauge } from '@social-gym/domain/progression';
+import { formatLoading, formatSet, platesFor, toKg } from '@social-gym/domain/weight';
+import type { Lift } from '@social-gym/domain/workout';
+import type { ReactElement } from 'react';
+import { Keyboard, StyleSheet } from 'react-native';
+
+import { Button, Row, Stack, Text, useColumnWidth } from '@/components/ui';
+import { useRacks } from '@/store/exercise-settings';
+import { spacing } from '@/theme';
+
+import { changeDraft, draftIn, useDraft, useEditor, type Editor } from '../editor/editor';
+import { NumberField } from '../editor/NumberField';
+import { toggleSet } from '../editor/ticking';
+import { useGuide } from '../editor/useGuide';
+import { Stepper } from './Stepper';
+
+const VERBS = { beat: 'beats', matched: 'matches', missed: 'short of', none: 'last time' };
+const WEIGHT_MEANINGS: Partial<Record<Equipment, string>> = {
+  bodyweight: ' added',
+  assisted: ' help',
+};
+const NARROW = 360;
+
+function standingOf(set: DraftSet, last: Lift | null | undefined, gauge: Gauge): string {
+  if (!last) return '';
+  const { outcome } = verdictOf(liftOf(set), last, gauge);
+  return ` · ${VERBS[outcome]} ${formatSet(last, gauge.unit, gauge.equipment)}`;
+}
+
+function complete(editor: Editor): void {
+  const draft = draftIn(editor.store);
+  const set = placeOf(draft, draft.currentSetId)?.set;
+  if (set && !set.done) return void toggleSet(editor, set.id);
+  Keyboard.dismiss();
+  changeDraft(editor.store, selectFirstUnticked);
+}
+
+export function SetControls({ entryId }: { entryId: string }): ReactElement | null {
+  const editor = useEditor();
+  const { exercise, unit, step, rows } = useGuide(entryId);
+  const set = useDraft((draft) => placeOf(draft, draft.currentSetId)?.set);
+  const rack = useRacks((racks) => racks[unit]);
+  const isNarrow = useColumnWidth() < NARROW;
+  const row = rows.find(({ id }) => id === set?.id);
+  if (!set || !row) return null;
+
+  const { equipment } = exercise;
+  const hasBar = equipment === 'barbell';
+  const error = setError(set);
+  const loading = hasBar && !error && set.weightKg !== null && platesFor(set.weightKg, rack);
+
+  function nudge(field: SetField, sign: 1 | -1): void {
+    const firstKg = toKg(hasBar ? rack.bar : step, unit);
+    changeDraft(editor.store, (draft) => {
+      const setId = draft.currentSetId ?? '';
+      return field === 'reps'
+        ? nudgeReps(draft, setId, sign)
+        : nudgeWeight(draft, setId, { change: sign * step, unit, firstKg });
+    });
+  }
+
+  const stepper = (field: SetField, label: string, caption: string): ReactElement => (
+    <Stepper field={field} caption={caption} isNarrow={isNarrow} onStep={nudge}>
+      <NumberField
+        setId={set.id}
+        field={field}
+        unit={unit}
+        label={label}
+        text={fieldText(set, field, unit)}
+        error={fieldError(set, field)}
+        size={30}
+        fits={field === 'weight' ? 4 : 2}
+        style={styles.figure}
+      />
+    </Stepper>
+  );
+
+  return (
+    <Stack gap="sm" style={styles.controls}>
+      <Row wrap justify="space-between" style={styles.caption}>
+        <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+          <Text variant="labelSmall" maxFontSizeMultiplier={1.4}>
+            {`${exercise.name}, ${row.name}`}
+          </Text>
+          {standingOf(set, row.last, { equipment, unit })}
+        </Text>
+        {loading && (
+          <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
+            {formatLoading(loading, unit)}
+          </Text>
+        )}
+      </Row>
+      <Row>
+        {stepper('weight', 'Weight', unit + (WEIGHT_MEANINGS[equipment] ?? ''))}
+        {stepper('reps', 'Reps', 'reps')}
+      </Row>
+      <Button
+        size="large"
+        label={set.done ? 'Done with this set' : 'Complete set'}
+        icon={set.done ? undefined : 'checkmark-circle'}
+        variant={set.done ? 'secondary' : 'primary'}
+        onPress={() => complete(editor)}
+      />
+    </Stack>
+  );
+}
+
+const styles = StyleSheet.create({
+  controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
+  caption: { rowGap: 0 },
+  figure: { width: '100%', height: '100%', paddingBottom: spacing.lg },
+});
