@@ -2,32 +2,15 @@ import { z } from 'zod';
 
 import { endpoint, textSchema } from '../api';
 import { meSchema, privacySchema, profileInputSchema } from '../lifter';
+import {
+  emailSchema,
+  newPasswordSchema,
+  passwordSchema,
+  proofSchema,
+  tokensSchema,
+} from './credentials';
 
-export const emailSchema = z
-  .string('Enter your e-mail address.')
-  .trim()
-  .toLowerCase()
-  .max(254, 'An e-mail address has at most 254 characters.')
-  .regex(z.regexes.html5Email, 'Enter an e-mail address such as name@example.com.');
-
-// bcrypt ignores every byte past the 72nd.
-const PASSWORD_MAX_BYTES = 72;
-
-export const newPasswordSchema = z
-  .string('Enter a password.')
-  .refine((text) => Array.from(text).length >= 10, 'Password must be at least 10 characters.')
-  .refine(
-    (text) => new TextEncoder().encode(text).length <= PASSWORD_MAX_BYTES,
-    `Password must be at most ${PASSWORD_MAX_BYTES} bytes, which is 72 plain letters.`,
-  );
-
-export const passwordSchema = z
-  .string('Enter your password.')
-  .min(1, 'Enter your password.')
-  .max(1000, 'That password is too long to be right.');
-
-export const tokensSchema = z.object({ accessToken: z.string(), refreshToken: z.string() });
-export type Tokens = z.output<typeof tokensSchema>;
+export const RESET_LINK_MINUTES = 60;
 
 export const authApi = {
   register: endpoint({
@@ -60,6 +43,21 @@ export const authApi = {
     summary: 'Sign this device out',
     access: 'account',
   }),
+  forgotPassword: endpoint({
+    method: 'POST',
+    path: '/auth/forgot-password',
+    summary: 'Mail a reset link, if the address has an account',
+    access: 'public',
+    body: z.object({ email: emailSchema }),
+  }),
+  resetPassword: endpoint({
+    method: 'POST',
+    path: '/auth/reset-password',
+    summary: 'Set a password with a reset link, and sign out all other devices',
+    access: 'public',
+    body: z.object({ token: textSchema('token', 500), password: newPasswordSchema }),
+    response: tokensSchema,
+  }),
 };
 
 export const meApi = {
@@ -85,5 +83,56 @@ export const meApi = {
     access: 'member',
     body: profileInputSchema.extend({ privacy: privacySchema }).partial(),
     response: meSchema,
+  }),
+};
+
+export const accountApi = {
+  signInMethods: endpoint({
+    method: 'GET',
+    path: '/account/sign-in-methods',
+    summary: 'Whether the account has a password, and its passkeys',
+    access: 'account',
+    response: z.object({
+      hasPassword: z.boolean(),
+      passkeys: z.array(
+        z.object({ id: z.string(), createdAt: z.string(), usedAt: z.string().nullable() }),
+      ),
+    }),
+  }),
+  changePassword: endpoint({
+    method: 'PUT',
+    path: '/account/password',
+    summary: 'Set a new password, and sign out all other devices',
+    access: 'account',
+    body: proofSchema.extend({ newPassword: newPasswordSchema }),
+  }),
+  delete: endpoint({
+    method: 'DELETE',
+    path: '/account',
+    summary: 'Delete the account and all its data',
+    access: 'account',
+    body: proofSchema,
+  }),
+};
+
+export const aboutSchema = z.object({
+  version: z.string(),
+  /** How to reach the operator. */
+  contact: z.string().nullable(),
+  sendsMail: z.boolean(),
+  /** The one address at which passkeys work, and the platforms that are set up for them. */
+  passkeys: z
+    .object({ origin: z.string(), platforms: z.array(z.enum(['web', 'ios', 'android'])) })
+    .nullable(),
+});
+export type About = z.output<typeof aboutSchema>;
+
+export const aboutApi = {
+  get: endpoint({
+    method: 'GET',
+    path: '/about',
+    summary: 'Who runs this server, and what it is set up for',
+    access: 'public',
+    response: aboutSchema,
   }),
 };

@@ -1,1 +1,3 @@
 export * from './api';
+export * from './credentials';
+export * from './passkey-api';

@@ -12,4 +12,12 @@ export const subscriptionApi = {
     body: z.object({ plan: planSchema }),
     response: subscriptionSchema,
   }),
+  purchase: endpoint({
+    method: 'POST',
+    path: '/subscription/purchase',
+    summary: 'Take a plan. The local billing takes no money',
+    access: 'member',
+    body: z.object({ plan: planSchema }),
+    response: subscriptionSchema,
+  }),
 };

@@ -33,6 +33,7 @@ create table users (
   created_at timestamptz not null,
   deleted_at timestamptz
 );
+create index on users (deleted_at) where deleted_at is not null;
 
 -- One per signed-in device. generation is that of the newest refresh token that was used.
 create table sessions (
@@ -42,6 +43,42 @@ create table sessions (
   used_at timestamptz not null
 );
 create index on sessions (user_id);
+
+create table passkeys (
+  id ${ID} primary key,
+  user_id ${LIFTER},
+  public_key text not null,
+  counter bigint not null,
+  created_at timestamptz not null,
+  used_at timestamptz
+);
+create index on passkeys (user_id);
+
+-- Secrets that work once: passkey challenges and reset links. Only their hashes are kept.
+create table challenges (
+  hash ${ID} primary key,
+  purpose text not null,
+  user_id ${ID} references users on delete cascade,
+  -- Of an account that is yet to be created.
+  email text,
+  expires_at timestamptz not null
+);
+create index on challenges (user_id);
+
+-- Keys are hashed, so the table holds no e-mail or network address.
+create table throttles (
+  key ${ID} primary key,
+  attempts integer not null,
+  expires_at timestamptz not null
+);
+
+-- Where a lifter has lately given the right password, hashed likewise.
+create table known_addresses (
+  key ${ID} primary key,
+  user_id ${LIFTER},
+  expires_at timestamptz not null
+);
+create index on known_addresses (user_id);
 
 -- Every period of a trial or a plan, grace included.
 create table entitlements (

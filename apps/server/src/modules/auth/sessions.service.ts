@@ -2,9 +2,10 @@ import type { Tokens } from '@social-gym/domain/account';
 import { nanoid } from 'nanoid';
 
 import type { Context } from '../../context';
+import type { Db } from '../../db/sql';
 import { refused, signAccessToken } from '../../middlewares/authenticate';
 import { announce, disconnect } from '../../realtime/broadcast';
-import { advanceSession, deleteSession, insertSession } from './auth.queries';
+import { advanceSession, deleteSession, deleteSessionsOf, insertSession } from './sessions.queries';
 
 /** A token's successor is always the same, so a lost reply can simply be asked for again. */
 function tokensFor(context: Context, sessionId: string, generation: number): Tokens {
@@ -15,9 +16,13 @@ function tokensFor(context: Context, sessionId: string, generation: number): Tok
   };
 }
 
-export async function openSession(context: Context, userId: string): Promise<Tokens> {
+export async function openSession(
+  context: Context,
+  userId: string,
+  db: Db = context.db,
+): Promise<Tokens> {
   const sessionId = nanoid();
-  await insertSession(context.db, sessionId, userId, context.now());
+  await insertSession(db, sessionId, userId, context.now());
   return tokensFor(context, sessionId, 0);
 }
 
@@ -28,6 +33,13 @@ export async function closeSession(
 ): Promise<void> {
   await deleteSession(context.db, sessionId);
   await announce(context.db, disconnect, { userId, sessionId });
+}
+
+/** Signs out every device of a lifter, or all but one. */
+export async function closeSessionsOf(trx: Db, userId: string, keptId?: string): Promise<void> {
+  for (const { id: sessionId } of await deleteSessionsOf(trx, userId, keptId)) {
+    await announce(trx, disconnect, { userId, sessionId });
+  }
 }
 
 export async function refreshSession(context: Context, refreshToken: string): Promise<Tokens> {

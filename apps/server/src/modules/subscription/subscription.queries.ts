@@ -1,28 +1,51 @@
-import type { Plan } from '@social-gym/domain/subscription';
+import type { Subscription } from '@social-gym/domain/subscription';
 
-import { execute, query, sql, type Db } from '../../db/sql';
+import { execute, query, queryOne, sql, type Db } from '../../db/sql';
+import { subscriptionOf, type SubscriptionColumns } from '../../middlewares/authenticate';
 
 export interface Entitlement {
   startsAt: string;
   endsAt: string;
 }
 
-/** False when the account has had a trial or a plan before. */
-export async function insertTrial(
-  db: Db,
-  userId: string,
-  { plan, startsAt, endsAt }: Entitlement & { plan: Plan },
-): Promise<boolean> {
-  const added = await execute(
-    db,
-    sql`with started as (
-          update users set subscription_status = 'trial', subscription_plan = ${plan},
-                           subscription_expires_at = ${endsAt}
-          where id = ${userId} and subscription_status is null returning id)
-        insert into entitlements (user_id, kind, starts_at, ends_at)
-        select id, 'trial', ${startsAt}::timestamptz, ${endsAt}::timestamptz from started`,
+/** As last granted, whatever the clock says. */
+export async function lockSubscription(trx: Db, userId: string): Promise<Subscription | null> {
+  const row = await queryOne<SubscriptionColumns>(
+    trx,
+    sql`select subscription_status, subscription_plan, subscription_expires_at
+        from users where id = ${userId} for no key update`,
   );
-  return added > 0;
+  return row ? subscriptionOf(row) : null;
+}
+
+export async function updateSubscription(
+  trx: Db,
+  userId: string,
+  { status, plan, expiresAt }: Subscription,
+): Promise<void> {
+  await execute(
+    trx,
+    sql`update users set subscription_status = ${status}, subscription_plan = ${plan},
+                         subscription_expires_at = ${expiresAt}
+        where id = ${userId}`,
+  );
+}
+
+/** The new period takes over from whatever was left of earlier ones. */
+export async function startEntitlement(
+  trx: Db,
+  userId: string,
+  kind: 'trial' | 'paid',
+  { startsAt, endsAt }: Entitlement,
+): Promise<void> {
+  await execute(
+    trx,
+    sql`with ended as (
+          update entitlements set ends_at = ${startsAt}
+          where user_id = ${userId} and ends_at > ${startsAt})
+        insert into entitlements (user_id, kind, starts_at, ends_at)
+        values (${userId}, ${kind}, ${startsAt}, ${endsAt})`,
+  );
 }
 
 export function findEntitlements(db: Db, userId: string): Promise<Entitlement[]> {
