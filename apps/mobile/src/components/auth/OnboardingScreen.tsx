@@ -1,3 +1,117 @@
-export function OnboardingScreen(): null {
-  return null;
+import { zodResolver } from '@hookform/resolvers/zod';
+import { meApi } from '@social-gym/domain/account';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
+import { StyleSheet } from 'react-native';
+
+import { attempt } from '@/components/common/attempt';
+import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
+import { Banner, Button, choose, Field, IconButton, Row, Screen } from '@/components/ui';
+import { call } from '@/data/api';
+import { setMe, useMe } from '@/store/me';
+import { signOut } from '@/store/session';
+import { deviceTimeZone } from '@/sync/time-zone';
+
+import { DetailsFields } from './DetailsFields';
+import { FormText } from './FormText';
+import { onboardingSchema, suggestHandle } from './profile-form';
+import { UnitChoice } from './UnitChoice';
+import { useSubmission } from './useSubmission';
+
+export function OnboardingScreen(): ReactElement {
+  const me = useMe();
+  const [isDeleting, setIsDeleting] = useState(false);
+  const form = useForm({
+    resolver: zodResolver(onboardingSchema),
+    defaultValues: {
+      displayName: '',
+      handle: '',
+      birthDate: '',
+      gender: '',
+      bodyweight: { text: '', unit: me.unit },
+    },
+  });
+  const { busy, problem, run } = useSubmission(form);
+
+  const displayName = useWatch({ control: form.control, name: 'displayName' });
+  const lastSuggestion = useRef('');
+  useEffect(() => {
+    // The handle follows the name until the lifter types one of their own.
+    if (form.getValues('handle') !== lastSuggestion.current) return;
+    lastSuggestion.current = suggestHandle(displayName);
+    form.setValue('handle', lastSuggestion.current, {
+      shouldValidate: form.getFieldState('handle').invalid,
+    });
+  }, [displayName, form]);
+
+  const submit = form.handleSubmit(({ bodyweight, ...details }) =>
+    run('save', async () => {
+      const body = { ...details, ...bodyweight, timeZone: deviceTimeZone() ?? me.timeZone };
+      setMe(await call(meApi.putProfile, { body }));
+    }),
+  );
+
+  async function offerLeaving(): Promise<void> {
+    const choice = await choose({
+      title: me.email,
+      options: [
+        { value: 'sign-out', label: 'Sign out', icon: 'log-out-outline' },
+        { value: 'delete', label: 'Delete account', icon: 'trash-outline', destructive: true },
+      ],
+    });
+    if (choice === 'sign-out') await attempt(signOut);
+    setIsDeleting(choice === 'delete');
+  }
+
+  return (
+    <Screen
+      title="About you"
+      subtitle="So that you rank against lifters like you"
+      actions={
+        <IconButton
+          icon="ellipsis-horizontal"
+          label="Account options"
+          variant="outlined"
+          onPress={offerLeaving}
+        />
+      }
+      footer={
+        <>
+          {problem && <Banner tone="danger" message={problem} />}
+          <Button label="Continue" size="large" loading={busy !== null} onPress={() => submit()} />
+        </>
+      }
+    >
+      <FormProvider {...form}>
+        <DetailsFields />
+      </FormProvider>
+      <Row gap="md" align="flex-start">
+        <FormText
+          control={form.control}
+          name="bodyweight.text"
+          label="Bodyweight"
+          inputMode="decimal"
+          style={styles.bodyweight}
+          onSubmitEditing={() => submit()}
+        />
+        <Controller
+          control={form.control}
+          name="bodyweight.unit"
+          rules={{ deps: 'bodyweight.text' }}
+          render={({ field }) => (
+            <Field label="Unit">
+              <UnitChoice value={field.value} onChange={field.onChange} />
+            </Field>
+          )}
+        />
+      </Row>
+      <Banner
+        icon="eye-outline"
+        message="A public account shows its age band, gender and weight class through the leaderboard’s filters. You can go followers-only in Settings."
+      />
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
+    </Screen>
+  );
 }
+
+const styles = StyleSheet.create({ bodyweight: { flex: 1 } });

@@ -1,3 +1,83 @@
-export function PaywallScreen(): null {
-  return null;
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+
+import { goBack } from '@/components/common/navigation';
+import {
+  Hero,
+  Icon,
+  IconButton,
+  ListRow,
+  Pill,
+  Row,
+  RowGroup,
+  Screen,
+  Stack,
+  Text,
+  type IconName,
+} from '@/components/ui';
+import { useMe, useRefusal } from '@/store/me';
+
+import { describeSubscription } from './describe';
+import { PlanChooser } from './PlanChooser';
+import { useIsInTabs } from './useIsInTabs';
+
+const BENEFITS: [IconName, string][] = [
+  ['barbell', 'Last time’s numbers on every set, even offline'],
+  ['podium', 'Leaderboards by age, gender and weight class'],
+  ['people', 'Friends, cheers, templates and the Wall'],
+  ['musical-notes', 'Weekly wraps, and music with no ads'],
+];
+
+export function PaywallScreen(): ReactElement {
+  const { subscription } = useMe();
+  const inTabs = useIsInTabs();
+  const isLockedOut = useRefusal('subscriber') !== null;
+  const isLapsed = isLockedOut && subscription !== null;
+
+  return (
+    <Screen
+      inTabs={inTabs}
+      title="Subscription"
+      onBack={inTabs ? undefined : goBack}
+      actions={
+        isLockedOut && (
+          <IconButton
+            icon="settings-outline"
+            label="Settings"
+            variant="outlined"
+            onPress={() => router.navigate('/settings')}
+          />
+        )
+      }
+    >
+      <Hero>
+        {subscription && <Pill tone="onHero" label={describeSubscription(subscription)} />}
+        <Text variant="display" tone="onHero" level={2}>
+          {isLapsed ? 'Get back under the bar' : 'Everything you need to lift more'}
+        </Text>
+        <Stack gap="sm">
+          {BENEFITS.map(([icon, benefit]) => (
+            <Row key={icon}>
+              <Icon name={icon} size={16} tone="onHeroAccent" />
+              <Stack grow>
+                <Text tone="onHero">{benefit}</Text>
+              </Stack>
+            </Row>
+          ))}
+        </Stack>
+      </Hero>
+      {isLapsed && (
+        <RowGroup>
+          <ListRow
+            icon="time-outline"
+            title="View your history"
+            subtitle="It stays yours to see and export"
+            chevron
+            onPress={() => router.push('/history')}
+          />
+        </RowGroup>
+      )}
+      <PlanChooser />
+    </Screen>
+  );
 }

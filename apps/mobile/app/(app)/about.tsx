@@ -1,0 +1,4 @@
+import { AboutScreen } from '@/components/settings/AboutScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('account', AboutScreen);

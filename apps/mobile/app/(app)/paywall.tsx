@@ -1,0 +1,4 @@
+import { PaywallScreen } from '@/components/subscription/PaywallScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('member', PaywallScreen);

@@ -1,0 +1,4 @@
+import { SettingsScreen } from '@/components/settings/SettingsScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('member', SettingsScreen);

@@ -1,0 +1,46 @@
+import { useState, type ReactElement } from 'react';
+
+import { attempt } from '@/components/common/attempt';
+import { plural } from '@/components/common/plural';
+import { confirm, ListRow, RowGroup } from '@/components/ui';
+import { signOut } from '@/store/session';
+import { useOutbox } from '@/sync/outbox';
+
+import { DeleteAccountSheet } from './DeleteAccountSheet';
+
+export function useUnsentCount(): number {
+  return useOutbox(({ items }) => new Set(items.map(({ subject }) => subject)).size);
+}
+
+export function LeavingRows(): ReactElement {
+  const [isDeleting, setIsDeleting] = useState(false);
+  const unsent = useUnsentCount();
+
+  async function leave(): Promise<void> {
+    const isSure =
+      unsent === 0 ||
+      (await confirm({
+        title: `${plural(unsent, 'change')} not sent yet`,
+        message:
+          'Unsent work stays on this device, and is sent when you next sign in here with this account.',
+        confirmLabel: 'Sign out anyway',
+        cancelLabel: 'Stay signed in',
+      }));
+    if (isSure) await attempt(signOut);
+  }
+
+  return (
+    <>
+      <RowGroup>
+        <ListRow icon="log-out-outline" title="Sign out" onPress={leave} />
+        <ListRow
+          icon="trash-outline"
+          title="Delete account"
+          destructive
+          onPress={() => setIsDeleting(true)}
+        />
+      </RowGroup>
+      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
+    </>
+  );
+}
