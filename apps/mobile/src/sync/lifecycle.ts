@@ -18,6 +18,7 @@ import { startNotifications } from './notifications';
 import { drainOutbox, retryParked } from './outbox';
 import { pullHistory } from './pull';
 import { startTemplates } from './templates';
+import { pushTimeZone } from './time-zone';
 import { startUploads } from './uploads';
 
 type Stop = () => void;
@@ -28,7 +29,10 @@ const CACHE_SWEEP_DELAY_MS = 60_000;
 /** Sends what is waiting, then brings what other devices did. With no network it does nothing. */
 export async function syncNow(): Promise<void> {
   await drainOutbox();
-  await Promise.allSettled([refreshMe(), currentRefusal('member') ?? pullHistory()]);
+  await Promise.allSettled([
+    refreshMe().then(pushTimeZone),
+    currentRefusal('member') ?? pullHistory(),
+  ]);
 }
 
 /** A network can be up while our server is not, and only asking again shows when it is back. */

@@ -1,8 +1,8 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { useIsInTabs } from '@/components/subscription/useIsInTabs';
 import { LeavingRows } from '@/components/settings/LeavingRows';
+import { useIsInTabs } from '@/components/subscription/useIsInTabs';
 import { EmptyState, ListRow, RowGroup, Screen } from '@/components/ui';
 
 export function BannedScreen(): ReactElement {

@@ -7,6 +7,7 @@ import { StyleSheet } from 'react-native';
 import { attempt } from '@/components/common/attempt';
 import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
 import { Banner, Button, choose, Field, IconButton, Row, Screen } from '@/components/ui';
+import { AvatarPicker } from '@/components/wall/AvatarPicker';
 import { call } from '@/data/api';
 import { setMe, useMe } from '@/store/me';
 import { signOut } from '@/store/session';
@@ -82,6 +83,7 @@ export function OnboardingScreen(): ReactElement {
         </>
       }
     >
+      <AvatarPicker />
       <FormProvider {...form}>
         <DetailsFields />
       </FormProvider>

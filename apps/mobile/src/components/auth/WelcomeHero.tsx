@@ -57,6 +57,6 @@ export function WelcomeHero(): ReactElement {
 }
 
 const styles = StyleSheet.create({
-  hero: { flexGrow: 1, maxHeight: 400, justifyContent: 'space-between', padding: spacing.xl },
+  hero: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.xl },
   arrow: { paddingBottom: spacing.md },
 });

@@ -7,6 +7,7 @@ import { detailsSchema } from '@/components/auth/profile-form';
 import { useSubmission } from '@/components/auth/useSubmission';
 import { goBack } from '@/components/common/navigation';
 import { Banner, Button, confirm, Screen, toast } from '@/components/ui';
+import { AvatarPicker } from '@/components/wall/AvatarPicker';
 import { useMe } from '@/store/me';
 
 import { changeProfile } from './change-profile';
@@ -50,6 +51,7 @@ export function EditProfileScreen(): ReactElement {
         </>
       }
     >
+      <AvatarPicker />
       <FormProvider {...form}>
         <DetailsFields />
       </FormProvider>

@@ -1,5 +1,6 @@
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
 
 import { goBack } from '@/components/common/navigation';
 import {
@@ -16,14 +17,15 @@ import {
   type IconName,
 } from '@/components/ui';
 import { useMe, useRefusal } from '@/store/me';
+import { spacing } from '@/theme';
 
 import { describeSubscription } from './describe';
 import { PlanChooser } from './PlanChooser';
 import { useIsInTabs } from './useIsInTabs';
 
 const BENEFITS: [IconName, string][] = [
-  ['barbell', 'Last time’s numbers on every set, even offline'],
-  ['podium', 'Leaderboards by age, gender and weight class'],
+  ['barbell', 'Last time’s numbers on every set'],
+  ['podium', 'Ranks by age, gender and weight class'],
   ['people', 'Friends, cheers, templates and the Wall'],
   ['musical-notes', 'Weekly wraps, and music with no ads'],
 ];
@@ -50,12 +52,12 @@ export function PaywallScreen(): ReactElement {
         )
       }
     >
-      <Hero>
+      <Hero style={styles.hero}>
         {subscription && <Pill tone="onHero" label={describeSubscription(subscription)} />}
         <Text variant="display" tone="onHero" level={2}>
           {isLapsed ? 'Get back under the bar' : 'Everything you need to lift more'}
         </Text>
-        <Stack gap="sm">
+        <Stack>
           {BENEFITS.map(([icon, benefit]) => (
             <Row key={icon}>
               <Icon name={icon} size={16} tone="onHeroAccent" />
@@ -81,3 +83,7 @@ export function PaywallScreen(): ReactElement {
     </Screen>
   );
 }
+
+const styles = StyleSheet.create({
+  hero: { flexGrow: 1, justifyContent: 'flex-end', gap: spacing.lg, padding: spacing.xl },
+});
