@@ -4,11 +4,28 @@ import { join } from 'node:path';
 import { promisify } from 'node:util';
 import { brotliCompress, constants, gzip } from 'node:zlib';
 
-import { generateSW } from 'workbox-build';
+import { generateSW, type RuntimeCaching } from 'workbox-build';
 
 import { appDirectory, expo } from './expo';
 
 const dist = join(appDirectory, 'dist');
+
+/** Keeps pictures for use offline. A link's signature changes daily, so its path is the key. */
+function pictureCache(
+  cacheName: string,
+  urlPattern: RuntimeCaching['urlPattern'],
+  maxEntries: number,
+): RuntimeCaching {
+  return {
+    urlPattern,
+    handler: 'CacheFirst',
+    options: {
+      cacheName,
+      expiration: { maxEntries, maxAgeSeconds: 30 * 24 * 3600, purgeOnQuotaError: true },
+      plugins: [{ cacheKeyWillBeUsed: async ({ request }) => request.url.split('?')[0]! }],
+    },
+  };
+}
 
 async function writeServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
@@ -25,6 +42,18 @@ async function writeServiceWorker(): Promise<void> {
     importScripts: ['keep-earlier-builds.js'],
     runtimeCaching: [
       { urlPattern: /\/_expo\//, handler: 'CacheFirst', options: { cacheName: 'earlier-builds' } },
+      pictureCache(
+        'thumbnails',
+        ({ request, url }) =>
+          request.destination === 'image' && /^\/api\/media\/.*thumb$/.test(url.pathname),
+        1000,
+      ),
+      pictureCache(
+        'pictures',
+        ({ request, url }) =>
+          request.destination === 'image' && url.pathname.startsWith('/api/media/'),
+        100,
+      ),
     ],
     inlineWorkboxRuntime: true,
     sourcemap: false,

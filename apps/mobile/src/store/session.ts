@@ -10,6 +10,8 @@ import { openSavedStores } from '@/data/saved-store';
 import { migrateStorage } from '@/data/storage-format';
 import { send } from '@/data/transport';
 import { setUserStorage, UserStorage } from '@/data/user-storage';
+import { draftFilesOf } from '@/services/draft-files';
+import { clearPictureCache } from '@/services/picture-cache';
 import { claimStorage } from '@/services/single-window';
 import { openHistory } from '@/sync/confirmed-workouts';
 import { startSyncing } from '@/sync/lifecycle';
@@ -83,6 +85,12 @@ export async function signIn(tokens: Tokens): Promise<void> {
   await useAccount.saved();
 }
 
+async function eraseData(storage: UserStorage): Promise<void> {
+  await storage.erase();
+  // The account is gone already, so a file that will not go must not fail the sign-out.
+  await Promise.allSettled([draftFilesOf(storage.userId).remove(() => true), clearPictureCache()]);
+}
+
 /** The lifter's data stays on the device, unsent work included, unless `erase` is set. */
 export async function signOut({ erase = false } = {}): Promise<void> {
   const closed = await close('signedOut');
@@ -90,6 +98,6 @@ export async function signOut({ erase = false } = {}): Promise<void> {
   await closed.credentials.end();
   // Offline the server cannot be told, but the tokens are gone from the device either way.
   closed.credentials.authorize((token) => send(authApi.logout, {}, token)).catch(() => {});
-  if (erase) await closed.storage.erase();
+  if (erase) await eraseData(closed.storage);
   await openStores(null);
 }

@@ -39,3 +39,6 @@ jest.mock('expo-secure-store', () => {
 });
 
 jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
+
+// It cannot even be imported without its native half.
+jest.mock('expo-video', () => ({}));

@@ -4,6 +4,7 @@ import { StyleSheet, View } from 'react-native';
 
 import { radii, useColors } from '@/theme';
 
+import { cachedSource } from './cachedSource';
 import { Text } from './Text';
 import { tints } from './tone';
 
@@ -38,7 +39,12 @@ export function Avatar({ name, uri, size = 36 }: AvatarProps): ReactElement {
         {initialsOf(name)}
       </Text>
       {uri ? (
-        <Image source={{ uri }} recyclingKey={uri} alt="" style={StyleSheet.absoluteFill} />
+        <Image
+          source={cachedSource(uri)}
+          recyclingKey={uri}
+          alt=""
+          style={StyleSheet.absoluteFill}
+        />
       ) : null}
     </View>
   );
