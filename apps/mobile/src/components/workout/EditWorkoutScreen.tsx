@@ -2,7 +2,7 @@ import { plainDateSchema } from '@social-gym/domain/api';
 import { obstacleOf, readSchedule, setsOf, type Draft } from '@social-gym/domain/draft';
 import { deriveRecords } from '@social-gym/domain/record';
 import { byFinish } from '@social-gym/domain/workout';
-import { router, useLocalSearchParams, useNavigation } from 'expo-router';
+import { router, useLocalSearchParams } from 'expo-router';
 import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
@@ -57,37 +57,34 @@ async function save(editor: Editor): Promise<boolean> {
 }
 
 function PastEditor({ id }: { id: string }): ReactElement {
-  const navigation = useNavigation();
-  const [isSaved, setSaved] = useState(false);
+  const [isLeaving, setLeaving] = useState(false);
   const hasChanges = usePastWorkout(hasPastChanges);
   const before = { id, finishedAt: usePastWorkout(({ draft }) => finishedAtOf(draft)) };
   const earlier = useHistory().filter((each) => each.id !== id && byFinish(each, before) < 0);
   const editor = { store: pastStore, before, marks: deriveRecords(earlier).marks };
 
-  usePreventRemove(hasChanges && !isSaved, async ({ data }) => {
+  usePreventRemove(hasChanges && !isLeaving, async () => {
     const isSure = await confirm({
       title: 'Discard your changes?',
       confirmLabel: 'Discard changes',
       cancelLabel: 'Keep editing',
       destructive: true,
     });
-    if (!isSure) return;
-    navigation.dispatch(data.action);
-    closePastWorkout();
+    setLeaving(isSure);
   });
 
   // Leaving waits for this render, which lifts the guard above.
   useEffect(() => {
-    if (!isSaved) return;
+    if (!isLeaving) return;
     goBack();
     return closePastWorkout;
-  }, [isSaved]);
+  }, [isLeaving]);
 
   return (
     <WorkoutEditor
       editor={editor}
       above={<ScheduleCard />}
-      onSave={async () => (await save(editor)) && setSaved(true)}
+      onSave={async () => (await save(editor)) && setLeaving(true)}
     />
   );
 }

@@ -33,7 +33,7 @@ export function ScheduleCard(): ReactElement | null {
       <Row align="flex-start">
         <TimeField
           label="Start"
-          style={styles.half}
+          style={styles.time}
           {...fieldOf('time')}
           onChange={setter('time')}
         />
@@ -42,7 +42,7 @@ export function ScheduleCard(): ReactElement | null {
           suffix="min"
           inputMode="numeric"
           selectTextOnFocus
-          style={styles.half}
+          style={styles.minutes}
           {...fieldOf('minutes')}
           onChangeText={setter('minutes')}
         />
@@ -51,4 +51,4 @@ export function ScheduleCard(): ReactElement | null {
   );
 }
 
-const styles = StyleSheet.create({ half: { flex: 1 } });
+const styles = StyleSheet.create({ time: { flex: 3 }, minutes: { flex: 2 } });

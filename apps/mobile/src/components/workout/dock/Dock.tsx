@@ -14,12 +14,12 @@ import { SetControls } from './SetControls';
 export function Dock(): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { entryId, rest, isAllDone } = useDraft((draft) => ({
+  const { entryId, rest, hasLiveSets } = useDraft((draft) => ({
     entryId: placeOf(draft, draft.currentSetId)?.entry.id,
     rest: draft.rest,
-    isAllDone: !draft.past && draft.entries.some(({ sets }) => sets.length > 0),
+    hasLiveSets: !draft.past && draft.entries.some(({ sets }) => sets.length > 0),
   }));
-  if (!entryId && !isAllDone) return null;
+  if (!entryId && !hasLiveSets) return null;
   return (
     // The dock's own colour runs on under the home bar.
     <View style={[styles.dock, { marginBottom: -bottom, paddingBottom: bottom }]}>

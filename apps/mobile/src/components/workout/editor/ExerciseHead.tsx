@@ -58,6 +58,7 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
   const targetButton = aim && hasWorkLeft && (
     <Touchable
       aria-label={`${aim}, use for ${exercise.name}`}
+      style={isCurrent && styles.snug}
       onPress={() => {
         change((draft) => applyTarget(draft, entryId, target));
         toast(`${aim} is filled in.`);
@@ -72,8 +73,9 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
     </Touchable>
   );
 
-  const content = (
-    <>
+  return (
+    <View style={styles.head}>
+      {isCurrent && <Hero flush style={StyleSheet.absoluteFill} />}
       <Row gap="none" align="flex-start">
         <Row wrap grow gap="none" justify="space-between">
           <Text
@@ -102,36 +104,30 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
           onPress={() => openExerciseMenu(editor, entryId, guide, setSheet)}
         />
       </Row>
-      {isCurrent && (
+      {(isCurrent || tag) && (
         <Row wrap style={styles.facts}>
-          {targetButton}
-          <Text variant="caption" tone={mutedInk} style={styles.factsText}>
-            {factsOf(guide, !editor.before)}
-          </Text>
+          {isCurrent && targetButton}
+          {tag && (
+            <Pill tone={isCurrent ? 'onHero' : 'info'} icon="link" label={`Superset ${tag}`} />
+          )}
+          {isCurrent && (
+            <Text variant="caption" tone={mutedInk}>
+              {factsOf(guide, !editor.before)}
+            </Text>
+          )}
         </Row>
       )}
-      {tag && (
-        <Pill
-          tone={isCurrent ? 'onHero' : 'info'}
-          icon="link"
-          label={`Superset ${tag}`}
-          style={styles.tag}
-        />
-      )}
       {note !== '' && (
-        <Touchable accessibilityHint="Edits the note" onPress={() => setSheet('note')}>
-          <Text tone={mutedInk} numberOfLines={3} style={styles.note}>
+        <Touchable
+          accessibilityHint="Edits the note"
+          style={styles.note}
+          onPress={() => setSheet('note')}
+        >
+          <Text tone={mutedInk} numberOfLines={3}>
             {noteError(note) ?? note}
           </Text>
         </Touchable>
       )}
-    </>
-  );
-
-  return (
-    <View>
-      {isCurrent && <Hero flush style={StyleSheet.absoluteFill} />}
-      <View style={styles.head}>{content}</View>
       {sheet && (
         <ExerciseSheets
           name={sheet}
@@ -147,8 +143,8 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
 const styles = StyleSheet.create({
   head: { paddingTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   name: { paddingVertical: 9, paddingRight: spacing.xs },
-  facts: { marginTop: -spacing.md, rowGap: 0, paddingRight: spacing.md },
-  factsText: { paddingVertical: spacing.md },
-  tag: { marginBottom: spacing.sm },
-  note: { paddingRight: spacing.md, paddingBottom: spacing.sm },
+  facts: { rowGap: 6, paddingRight: spacing.md, paddingBottom: spacing.md },
+  // The target keeps its full height for a thumb, and takes up only that of its pill.
+  snug: { marginVertical: -11 },
+  note: { marginTop: -spacing.sm, paddingVertical: spacing.xs, paddingRight: spacing.md },
 });

@@ -4,7 +4,7 @@ import { isWorkingSet } from '@social-gym/domain/workout';
 import type { ReactElement } from 'react';
 
 import { minutesOf } from '@/components/common/dates';
-import { Icon, ListRow, Pill, Row, RowGroup, SectionHeading, StatTile } from '@/components/ui';
+import { ListRow, Pill, Row, RowGroup, SectionHeading, StatTile } from '@/components/ui';
 import { useExerciseSettings } from '@/store/exercise-settings';
 import { useUnit } from '@/store/me';
 import { useExerciseLookUp } from '@/sync/exercises';
@@ -65,7 +65,7 @@ export function Results({ outcome }: { outcome: Outcome }): ReactElement {
             subtitle={line.lifts}
             trailing={
               <>
-                {line.hasRecord && <Icon name="trophy" size={16} tone="warning" label="Record" />}
+                {line.hasRecord && <Pill tone="record" label="PR" />}
                 <Pill
                   tone={TINTS[line.outcome]}
                   label={line.isFirstTime ? 'First time' : line.label || 'No verdict'}

@@ -28,7 +28,7 @@ export const PIECES: Piece[] = Array.from({ length: COUNT }, (_, index) => {
       width: 5,
       height: 9,
       borderRadius: 1,
-      backgroundColor: COLORS[index % COLORS.length],
+      backgroundColor: COLORS[Math.floor(index / 2.5) % COLORS.length],
     },
   };
 });
