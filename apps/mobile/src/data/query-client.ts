@@ -58,3 +58,10 @@ export const queryClient = new QueryClient({
     mutations: { networkMode: 'always' },
   },
 });
+
+/** After a change in whom the lifter may see: drops what is cached and refetches what is shown. */
+export async function forgetAnswers(): Promise<void> {
+  await offlineCache.removeQueries().catch(() => {});
+  queryClient.removeQueries({ type: 'inactive' });
+  await queryClient.invalidateQueries();
+}

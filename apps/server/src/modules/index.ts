@@ -3,13 +3,13 @@ import { account } from './account/account.feature';
 import { auth } from './auth/auth.feature';
 import { backup } from './backup/backup.feature';
 import { bodyweight } from './bodyweight/bodyweight.feature';
+import { directory } from './directory/directory.feature';
 import { exercises } from './exercises/exercises.feature';
 import { dataExport } from './export/export.feature';
 import { feed } from './feed/feed.feature';
 import { follows } from './follows/follows.feature';
 import { imports } from './imports/imports.feature';
 import { leaderboard } from './leaderboard/leaderboard.feature';
-import { lifters } from './lifters/lifters.feature';
 import { media } from './media/media.feature';
 import { messages } from './messages/messages.feature';
 import { moderation } from './moderation/moderation.feature';
@@ -37,7 +37,7 @@ export const features: Feature[] = [
   imports,
   dataExport,
   follows,
-  lifters,
+  directory,
   feed,
   leaderboard,
   media,

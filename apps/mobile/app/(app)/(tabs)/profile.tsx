@@ -1,8 +1,4 @@
+import { OwnProfileScreen } from '@/components/profile/OwnProfileScreen';
 import { gated } from '@/components/shell/gated';
-import { EmptyState, Screen } from '@/components/ui';
 
-export default gated('subscriber', () => (
-  <Screen inTabs title="Profile">
-    <EmptyState icon="construct-outline" title="This tab is not built yet" />
-  </Screen>
-));
+export default gated('member', OwnProfileScreen);

@@ -9,6 +9,7 @@ create table follows (
   primary key (follower_id, followee_id)
 );
 create index on follows (followee_id, accepted, created_at, follower_id);
+create index on follows (follower_id, accepted, created_at, followee_id);
 
 create table blocks (
   blocker_id ${LIFTER},
@@ -17,4 +18,6 @@ create table blocks (
   primary key (blocker_id, blocked_id)
 );
 create index on blocks (blocked_id, blocker_id);
+
+create index users_by_name on users ((lower(display_name) collate "C"), id);
 `;

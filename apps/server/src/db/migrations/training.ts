@@ -44,7 +44,8 @@ create table workouts (
   version bigint not null,
   deleted boolean not null default false
 );
-create index workouts_history on workouts (user_id, finished_at, id) where not deleted;
+create index workouts_history on workouts (user_id, finished_at, id)
+  include (shared, volume_kg) where not deleted;
 create index workouts_changes on workouts (user_id, version);
 create index workouts_by_date on workouts (user_id, local_date) where not deleted;
 create index workouts_shared on workouts (user_id, first_shared_at, id) where shared;

@@ -23,11 +23,18 @@ export function hasReported(viewer: ViewerId, targetType: string, targetId: Sql)
     where reporter_id = ${viewer} and target_type = ${targetType} and target_id = ${targetId})`;
 }
 
+/** Unlike a post, a whole lifter comes back once a moderator has dismissed the report. */
+function awaitsReportBy(viewer: ViewerId, lifterId: Sql): Sql {
+  return sql`exists (select from reports where reporter_id = ${viewer}
+    and target_type = 'user' and target_id = ${lifterId} and status = 'open')`;
+}
+
 /** The lifter's handle, name and avatar. */
 export function seesLifter(viewer: ViewerId, author: string): Sql {
   const u = raw(author);
   return sql`(${u}.deleted_at is null and (${u}.id = ${viewer} or (
-    ${u}.handle is not null and not ${u}.banned and not ${isBlockedWith(viewer, sql`${u}.id`)})))`;
+    ${u}.handle is not null and not ${u}.banned and not ${isBlockedWith(viewer, sql`${u}.id`)}
+    and not ${awaitsReportBy(viewer, sql`${u}.id`)})))`;
 }
 
 /** What the lifter shares: profile figures, workouts and posts. */

@@ -1,0 +1,4 @@
+import { FollowersScreen } from '@/components/lifters/RelationScreens';
+import { gated } from '@/components/shell/gated';
+
+export default gated('subscriber', FollowersScreen);

@@ -1,0 +1,23 @@
+import type { SharedWorkout } from '@social-gym/domain/social';
+import { formatVolume, type Unit } from '@social-gym/domain/weight';
+
+import { minutesOf } from '@/components/common/dates';
+import { plural } from '@/components/common/plural';
+
+const doneSets = ({ exercises }: SharedWorkout): SharedWorkout['exercises'][0]['sets'] =>
+  exercises.flatMap(({ sets }) => sets.filter(({ done }) => done));
+
+export function prCountOf(workout: SharedWorkout): number {
+  return doneSets(workout).filter(({ isPR }) => isPR).length;
+}
+
+/** "52 min · 2,488 kg · 9 sets". */
+export function factsOf(workout: SharedWorkout, unit: Unit): string {
+  return [
+    minutesOf(workout) > 0 && `${minutesOf(workout)} min`,
+    workout.volumeKg > 0 && `${formatVolume(workout.volumeKg, unit)} ${unit}`,
+    plural(doneSets(workout).length, 'set'),
+  ]
+    .filter(Boolean)
+    .join(' · ');
+}

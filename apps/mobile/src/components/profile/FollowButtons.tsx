@@ -1,0 +1,60 @@
+import type { LifterProfile } from '@social-gym/domain/social';
+import { useMutation } from '@tanstack/react-query';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { StyleSheet } from 'react-native';
+
+import { changeRelation } from '@/components/lifters/relations';
+import { Button, confirm, Row } from '@/components/ui';
+
+async function toggleFollow({
+  id,
+  handle,
+  followStatus,
+  privacy,
+}: LifterProfile): Promise<unknown> {
+  if (followStatus === 'none') return changeRelation('follow', id);
+  const isCostly = followStatus === 'following' && privacy === 'followers';
+  const isSure =
+    !isCostly ||
+    (await confirm({
+      title: `Unfollow @${handle}?`,
+      message: 'You would have to ask again to see their workouts.',
+      confirmLabel: 'Unfollow',
+    }));
+  return isSure && changeRelation('unfollow', id);
+}
+
+export function FollowButtons({ profile }: { profile: LifterProfile }): ReactElement {
+  const { followStatus, followsYou } = profile;
+  const toggle = useMutation({ mutationFn: toggleFollow });
+  const labels = {
+    none: followsYou ? 'Follow back' : 'Follow',
+    requested: 'Requested',
+    following: 'Following',
+  };
+
+  return (
+    <Row wrap>
+      <Button
+        label={labels[followStatus]}
+        variant={followStatus === 'none' ? 'primary' : 'onHero'}
+        icon={followStatus === 'following' ? 'checkmark' : undefined}
+        loading={toggle.isPending}
+        onPress={() => toggle.mutate(profile)}
+        style={styles.button}
+      />
+      {followStatus === 'following' && followsYou && (
+        <Button
+          label="Message"
+          variant="onHero"
+          icon="chatbubble-outline"
+          onPress={() => router.push(`/messages/${profile.id}`)}
+          style={styles.button}
+        />
+      )}
+    </Row>
+  );
+}
+
+const styles = StyleSheet.create({ button: { flexGrow: 1 } });
