@@ -5,6 +5,7 @@ import type { Context } from './context';
 import type { Router } from './http/router';
 import type { Broadcast } from './realtime/broadcast';
 import type { SocketHandler } from './realtime/socket-handler';
+import type { Reportable } from './reportable';
 
 /** Opens the database for the length of one command. */
 export type WithContext = (work: (context: Context) => Promise<void>) => Promise<void>;
@@ -23,5 +24,6 @@ export interface Feature {
   reactions?: Reactions;
   broadcasts?: Broadcast<never>[];
   socketHandlers?: SocketHandler[];
+  reportables?: Reportable[];
   commands?(program: Command, withContext: WithContext): void;
 }

@@ -1,0 +1,15 @@
+export interface PushNotice {
+  /** A later notice with the same key takes the place of the earlier one. */
+  key: string;
+  title: string;
+  body?: string;
+  /** The screen that it opens. */
+  path: string;
+}
+
+export interface PushService {
+  /** Asks for permission if the lifter has never been asked, and tells whether it is given. */
+  register(): Promise<boolean>;
+  /** Hears of what arrives while the app is open, until the returned function is called. */
+  onNotification(handler: (notice: PushNotice) => void): () => void;
+}

@@ -1,0 +1,3 @@
+export * from './cheers';
+export * from './comments';
+export * from './target';
