@@ -2,10 +2,11 @@ import { searchExercises } from '@social-gym/domain/catalogue';
 import {
   exerciseTraitLabel,
   MUSCLE_GROUPS,
+  RANKED_LIFTS,
   type Exercise,
   type MuscleGroup,
 } from '@social-gym/domain/exercise';
-import { useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { FlatList, StyleSheet } from 'react-native';
 
 import { plural } from '@/components/common/plural';
@@ -42,7 +43,9 @@ function useMatches(text: string, filter: Filter): Exercise[] {
   const recentIds = useHistory()
     .slice(0, RECENT_WORKOUTS)
     .flatMap(({ bests }) => bests.map(({ exerciseId }) => exerciseId));
-  const matches = searchExercises(text, { custom, recentIds });
+  // A new lifter's list opens on the main lifts, and not on whatever begins with A.
+  const firstIds = text === '' ? [...recentIds, ...RANKED_LIFTS] : recentIds;
+  const matches = searchExercises(text, { custom, recentIds: firstIds });
   if (filter === 'all') return matches;
   if (filter !== 'custom') return matches.filter(({ muscleGroup }) => muscleGroup === filter);
   const archived = text === '' ? custom.filter((exercise) => exercise.archived) : [];
@@ -64,6 +67,8 @@ function OpenPicker({
   const [chosen, setChosen] = useState<string[]>([]);
   const [editing, setEditing] = useState<Exercise | 'new' | null>(null);
   const matches = useMatches(text, filter);
+  const list = useRef<FlatList<Exercise>>(null);
+  useEffect(() => list.current?.scrollToOffset({ offset: 0, animated: false }), [text, filter]);
 
   function pick(ids: string[]): void {
     onPick(ids);
@@ -122,7 +127,7 @@ function OpenPicker({
           ))}
         </ChipRow>
         <FlatList
-          key={filter}
+          ref={list}
           data={matches}
           extraData={chosen}
           keyExtractor={({ id }) => id}

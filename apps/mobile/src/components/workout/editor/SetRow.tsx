@@ -92,6 +92,7 @@ export function SetRow({
         columns[field],
         styles.field,
         isCurrent ? styles.currentField : !set.done && styles.openField,
+        set.done && editor.before && styles.correctableField,
         fieldError(set, field) !== null && styles.invalidField,
       ]}
     />
@@ -153,6 +154,7 @@ const useStyles = makeStyles((colors) => ({
     borderColor: 'transparent',
   },
   openField: { backgroundColor: colors.fill },
+  correctableField: { backgroundColor: colors.card },
   currentField: { borderColor: colors.text },
   invalidField: { borderColor: colors.accent },
   error: { paddingTop: spacing.xs, paddingHorizontal: spacing.md },

@@ -17,6 +17,7 @@ import {
   SwitchRow,
   Text,
 } from '@/components/ui';
+import { AddLiftMedia } from '@/components/wall/AddLiftMedia';
 import { useIsOffline } from '@/data/connection';
 import { changeSummary, closeSummary, useActiveWorkout } from '@/store/active-workout';
 import { useSession } from '@/store/session';
@@ -39,11 +40,13 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
     else setLeaving(false);
   }
 
+  const recordSetId = outcome.exercises.find(({ record }) => record)?.record?.setId;
   const rank = <RankChange workout={workout} />;
   return (
     <Screen
       footer={
         <>
+          <AddLiftMedia workout={workout} setId={recordSetId} />
           <Button size="large" label="Done" loading={isLeaving} onPress={leave} />
         </>
       }
