@@ -3,6 +3,7 @@ import { useState, type ReactElement } from 'react';
 import { attempt } from '@/components/common/attempt';
 import { plural } from '@/components/common/plural';
 import { confirm, ListRow, RowGroup } from '@/components/ui';
+import { useActiveWorkout } from '@/store/active-workout';
 import { signOut } from '@/store/session';
 import { useOutbox } from '@/sync/outbox';
 
@@ -15,14 +16,15 @@ export function useUnsentCount(): number {
 export function LeavingRows(): ReactElement {
   const [isDeleting, setIsDeleting] = useState(false);
   const unsent = useUnsentCount();
+  const isMidWorkout = useActiveWorkout(({ draft }) => draft !== null);
 
   async function leave(): Promise<void> {
     const isSure =
-      unsent === 0 ||
+      (unsent === 0 && !isMidWorkout) ||
       (await confirm({
-        title: `${plural(unsent, 'change')} not sent yet`,
+        title: unsent > 0 ? `${plural(unsent, 'change')} not sent yet` : 'A workout is in progress',
         message:
-          'Unsent work stays on this device, and is sent when you next sign in here with this account.',
+          'Your work stays on this device only, until you sign in here again with this account.',
         confirmLabel: 'Sign out anyway',
         cancelLabel: 'Stay signed in',
       }));
