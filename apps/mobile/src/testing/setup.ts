@@ -42,3 +42,13 @@ jest.mock('@react-native-community/datetimepicker', () => 'DateTimePicker');
 
 // It cannot even be imported without its native half.
 jest.mock('expo-video', () => ({}));
+
+// As on a phone that denies notifications. The library cannot load under the Android preset.
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: () => {},
+  setNotificationChannelAsync: async () => null,
+  getPermissionsAsync: async () => ({ status: 'denied', granted: false, canAskAgain: false }),
+  cancelScheduledNotificationAsync: async () => {},
+  dismissNotificationAsync: async () => {},
+  AndroidImportance: {},
+}));
