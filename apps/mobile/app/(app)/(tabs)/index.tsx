@@ -1,8 +1,4 @@
+import { LogScreen } from '@/components/log/LogScreen';
 import { gated } from '@/components/shell/gated';
-import { EmptyState, Screen } from '@/components/ui';
 
-export default gated('subscriber', () => (
-  <Screen inTabs title="Log">
-    <EmptyState icon="construct-outline" title="This tab is not built yet" />
-  </Screen>
-));
+export default gated('member', LogScreen);

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 
 import { formatClock } from '@/components/common/dates';
 import { Card, ListRow, Pill, Row, Stack, Text } from '@/components/ui';
-import { useUnit } from '@/store/me';
+import { useExerciseSettings } from '@/store/exercise-settings';
 import { spacing } from '@/theme';
 
 type Entry = Workout['exercises'][number];
@@ -60,11 +60,12 @@ function SetLines({ entry, unit }: { entry: Entry; unit: Unit }): ReactElement[]
 
 /** A finished workout's exercises with their sets, in the viewer's unit. */
 export function WorkoutEntries({ entries, onOpenExercise }: WorkoutEntriesProps): ReactElement {
-  const unit = useUnit();
+  const settingsOf = useExerciseSettings();
   return (
     <Stack>
       {entries.map((entry) => {
         const superset = supersetLabel(entries, entry);
+        const { unit } = settingsOf(entry.exerciseId);
         return (
           <Card key={entry.id} padded={false}>
             <ListRow
