@@ -1,0 +1,4 @@
+import { HistoryScreen } from '@/components/history/HistoryScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('member', HistoryScreen);
