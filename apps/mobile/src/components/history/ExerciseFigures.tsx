@@ -19,7 +19,7 @@ interface FiguresProps {
   gauge: Gauge;
 }
 
-const FOLDED_REP_COUNTS = 8;
+const FOLDED_REP_COUNTS = 6;
 
 function Trends({ sessions, gauge }: FiguresProps): ReactElement {
   const trends = trendsOf(sessions, gauge);
@@ -106,5 +106,5 @@ export function ExerciseFigures({
 
 const styles = StyleSheet.create({
   grid: { flexDirection: 'row', flexWrap: 'wrap', gap: 0, padding: spacing.sm },
-  cell: { minWidth: '25%', paddingVertical: spacing.sm, paddingLeft: spacing.sm },
+  cell: { minWidth: '33.3%', paddingVertical: spacing.sm, paddingLeft: spacing.sm },
 });

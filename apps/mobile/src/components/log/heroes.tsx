@@ -1,5 +1,5 @@
 import { router } from 'expo-router';
-import type { ReactElement, ReactNode } from 'react';
+import { useEffect, type ReactElement, type ReactNode } from 'react';
 
 import { plural } from '@/components/common/plural';
 import { Button, Hero, Pill, Stack, Text } from '@/components/ui';
@@ -7,6 +7,7 @@ import { progressOf } from '@/components/workout/progress';
 import { resumeWorkout } from '@/components/workout/start';
 import { useIsOffline } from '@/data/connection';
 import { useActiveWorkout } from '@/store/active-workout';
+import { syncNow } from '@/sync/lifecycle';
 
 interface LogHeroProps {
   status: string;
@@ -51,6 +52,8 @@ export function FirstRunHero({ onStart }: { onStart: () => void }): ReactElement
 /** Targets from half a history would be wrong, so none are proposed until all of it is here. */
 export function ArrivingHero({ count }: { count: number }): ReactElement {
   const isOffline = useIsOffline();
+  // A new account could not pull at sign-in, since it had no profile yet.
+  useEffect(() => void syncNow(), []);
   return (
     <LogHero
       status={count > 0 ? `${plural(count, 'session')} so far` : 'New on this device'}
