@@ -1,8 +1,4 @@
+import { LeaderboardScreen } from '@/components/leaderboard/LeaderboardScreen';
 import { gated } from '@/components/shell/gated';
-import { EmptyState, Screen } from '@/components/ui';
 
-export default gated('subscriber', () => (
-  <Screen inTabs title="Leaderboard">
-    <EmptyState icon="construct-outline" title="This tab is not built yet" />
-  </Screen>
-));
+export default gated('subscriber', LeaderboardScreen);

@@ -1,0 +1,100 @@
+import { formatScore, type BoardRow } from '@social-gym/domain/leaderboard';
+import { router } from 'expo-router';
+import type { ReactElement } from 'react';
+import { View } from 'react-native';
+
+import { reportContent } from '@/components/moderation/report';
+import { Avatar, choose, Icon, Text, Touchable } from '@/components/ui';
+import { useMe } from '@/store/me';
+import { makeStyles, radii, spacing } from '@/theme';
+
+import { RankMark } from './RankMark';
+
+interface BoardRowViewProps {
+  row: BoardRow;
+  isFirst: boolean;
+  isLast: boolean;
+}
+
+/** The row opens the lifter. Its figure, or a long press, offers to report the lift. */
+export function BoardRowView({ row, isFirst, isLast }: BoardRowViewProps): ReactElement {
+  const styles = useStyles();
+  const { id, unit } = useMe();
+  const { rank, userId, handle, videoPostId } = row;
+  const isOwn = userId === id;
+  const score = formatScore(row.e1rm, unit);
+  const openLifter = (): void => router.push(`/lifters/${userId}`);
+
+  async function openMenu(): Promise<void> {
+    const action = await choose({
+      title: `@${handle} · ${score} ${unit}`,
+      message: 'Lifts are self-reported. This is the 1RM estimated from their best set in 90 days.',
+      options: [
+        { value: 'profile', label: 'View profile', icon: 'person-outline' },
+        { value: 'report', label: 'Report this lift', icon: 'flag-outline', destructive: true },
+      ],
+    });
+    if (action === 'profile') openLifter();
+    if (action === 'report') await reportContent({ type: 'lift', id: row.liftId });
+  }
+
+  return (
+    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, isOwn && styles.own]}>
+      <Touchable
+        role="link"
+        aria-label={`Rank ${rank}, @${handle}${isOwn ? ' (you)' : ''}, ${score} ${unit}`}
+        onPress={openLifter}
+        onLongPress={isOwn ? undefined : openMenu}
+        style={styles.lifter}
+      >
+        <RankMark rank={rank} />
+        <Avatar name={row.displayName} uri={row.avatarUrl} />
+        <Text variant="label" numberOfLines={1}>
+          @{handle}
+        </Text>
+      </Touchable>
+      {videoPostId && (
+        <Touchable
+          role="link"
+          aria-label={`Watch the lift of @${handle}`}
+          onPress={() => router.push(`/posts/${videoPostId}`)}
+          style={styles.video}
+        >
+          <Icon name="play-circle" size={22} tone="info" />
+        </Touchable>
+      )}
+      <Touchable
+        aria-label={`${score} ${unit}: more about this lift`}
+        onPress={isOwn ? openLifter : openMenu}
+        style={styles.score}
+      >
+        <Text variant="figure">{score}</Text>
+      </Touchable>
+    </View>
+  );
+}
+
+const useStyles = makeStyles((colors) => ({
+  row: {
+    flexDirection: 'row',
+    marginHorizontal: spacing.lg,
+    borderWidth: 1,
+    borderTopWidth: 0,
+    borderColor: colors.border,
+    backgroundColor: colors.card,
+  },
+  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
+  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  own: { backgroundColor: colors.accentTint },
+  lifter: {
+    flex: 1,
+    flexDirection: 'row',
+    alignItems: 'center',
+    justifyContent: 'flex-start',
+    gap: 10,
+    paddingVertical: spacing.sm,
+    paddingLeft: spacing.md,
+  },
+  video: { alignItems: 'center' },
+  score: { alignItems: 'flex-end', paddingRight: spacing.lg },
+}));
