@@ -10,6 +10,7 @@ import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PagedList } from '@/components/common/PagedList';
 import { isGone, QueryView } from '@/components/common/QueryView';
 import { WorkoutCard } from '@/components/feed/WorkoutCard';
+import { LifterRanks } from '@/components/leaderboard/LifterRanks';
 import { blockLifter } from '@/components/lifters/block';
 import { reportContent } from '@/components/moderation/report';
 import {
@@ -22,6 +23,7 @@ import {
   Stack,
   StatTile,
 } from '@/components/ui';
+import { LifterPosts } from '@/components/wall/LifterPosts';
 import { itemsOf, useApiList, useApiQuery } from '@/data/queries';
 import { forgetAnswers } from '@/data/query-client';
 import { useMe } from '@/store/me';
@@ -106,8 +108,10 @@ function OpenProfile({
               unit={unit}
             />
           </Row>
+          <LifterRanks userId={profile.id} />
           <RecordList records={records} />
           <Badges liftedKg={stats.badgesKg.at(-1) ?? 0} />
+          <LifterPosts userId={profile.id} />
           <SectionHeading title="Workouts" />
         </Stack>
       }

@@ -7,6 +7,7 @@ import type { ReactElement } from 'react';
 import { today } from '@/components/common/dates';
 import { useRefetchOnReturn } from '@/components/common/useRefetchOnReturn';
 import { SessionRow } from '@/components/history/SessionRow';
+import { LifterRanks } from '@/components/leaderboard/LifterRanks';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   IconButton,
@@ -18,6 +19,7 @@ import {
   SectionHeading,
   StatTile,
 } from '@/components/ui';
+import { LifterPosts } from '@/components/wall/LifterPosts';
 import { itemsOf, useApiList, useApiQuery } from '@/data/queries';
 import { useMe, useRefusal } from '@/store/me';
 import { useHistory } from '@/sync/history';
@@ -119,8 +121,10 @@ export function OwnProfileScreen(): ReactElement {
           onPress={() => router.push('/music')}
         />
       </RowGroup>
+      <LifterRanks userId={me.id} />
       <RecordList records={records} onOpen={(id) => router.push(`/exercises/${id}`)} />
       <Badges liftedKg={liftedKg} showsProgress />
+      <LifterPosts userId={me.id} />
       {history.length > 0 && (
         <>
           <SectionHeading

@@ -1,0 +1,3 @@
+export * from './api';
+export * from './from-workout';
+export * from './schema';
