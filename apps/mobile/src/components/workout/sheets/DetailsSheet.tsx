@@ -2,19 +2,16 @@ import { nameError, noteError } from '@social-gym/domain/draft';
 import { WORKOUT_LIMITS } from '@social-gym/domain/workout';
 import type { ReactElement } from 'react';
 
-import { Button, Sheet, TextField } from '@/components/ui';
+import { TextField } from '@/components/ui';
 
 import { useChange, useDraft } from '../editor/editor';
+import { LiveSheet } from './LiveSheet';
 
 export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
   const change = useChange();
   const [name, note] = useDraft((draft) => [draft.name, draft.note] as const);
   return (
-    <Sheet
-      title="Name and note"
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <LiveSheet title="Name and note" onClose={onClose}>
       <TextField
         label="Workout name"
         placeholder="Push day"
@@ -31,6 +28,6 @@ export function DetailsSheet({ onClose }: { onClose(): void }): ReactElement {
         error={noteError(note)}
         onChangeText={(text) => change((draft) => ({ ...draft, note: text }))}
       />
-    </Sheet>
+    </LiveSheet>
   );
 }

@@ -4,12 +4,13 @@ import type { ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
 import { ExercisePicker } from '@/components/exercises/ExercisePicker';
-import { Button, IconButton, ListRow, RowGroup, Sheet, TextField } from '@/components/ui';
+import { IconButton, ListRow, RowGroup, TextField } from '@/components/ui';
 import { exerciseOf } from '@/sync/exercises';
 
 import { useChange, useDraft, useEditor } from '../editor/editor';
 import { replaceExercise } from '../editor/exercise-menu';
 import type { Guide } from '../editor/useGuide';
+import { LiveSheet } from './LiveSheet';
 import { RackSheet } from './RackSheet';
 import { SettingsSheet } from './SettingsSheet';
 
@@ -25,11 +26,7 @@ function NoteSheet({ entryId, guide, onClose }: SheetProps): ReactElement {
   const change = useChange();
   const note = useDraft((draft) => entryOf(draft, entryId)?.note ?? '');
   return (
-    <Sheet
-      title={guide.exercise.name}
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <LiveSheet title={guide.exercise.name} onClose={onClose}>
       <TextField
         autoFocus
         multiline
@@ -43,7 +40,7 @@ function NoteSheet({ entryId, guide, onClose }: SheetProps): ReactElement {
           change((draft) => changeEntry(draft, entryId, () => ({ note: text })))
         }
       />
-    </Sheet>
+    </LiveSheet>
   );
 }
 
@@ -51,11 +48,7 @@ function ReorderSheet({ onClose }: SheetProps): ReactElement {
   const change = useChange();
   const entries = useDraft((draft) => draft.entries);
   return (
-    <Sheet
-      title="Reorder exercises"
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <LiveSheet title="Reorder exercises" onClose={onClose}>
       <RowGroup>
         {entries.map(({ id, exerciseId }, index) => (
           <ListRow
@@ -73,7 +66,7 @@ function ReorderSheet({ onClose }: SheetProps): ReactElement {
           />
         ))}
       </RowGroup>
-    </Sheet>
+    </LiveSheet>
   );
 }
 

@@ -3,10 +3,11 @@ import type { Rack } from '@social-gym/domain/weight';
 import type { ReactElement } from 'react';
 
 import { plural } from '@/components/common/plural';
-import { Button, IconButton, ListRow, RowGroup, Sheet } from '@/components/ui';
+import { IconButton, ListRow, RowGroup } from '@/components/ui';
 import { useRacks } from '@/store/exercise-settings';
 
 import type { Guide } from '../editor/useGuide';
+import { LiveSheet } from './LiveSheet';
 import { SettingField } from './SettingField';
 
 const USUAL_BARS = { kg: [20, 15, 10, 7.5], lb: [45, 35, 25, 15] };
@@ -49,11 +50,7 @@ export function RackSheet({
   }
 
   return (
-    <Sheet
-      title="Bar and plates"
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <LiveSheet title="Bar and plates" onClose={onClose}>
       <SettingField
         label="Bar"
         suffix={unit}
@@ -64,6 +61,6 @@ export function RackSheet({
         onChange={(bar) => amend({ bar })}
       />
       <RowGroup>{PLATE_SIZES[unit].map(plateRow)}</RowGroup>
-    </Sheet>
+    </LiveSheet>
   );
 }

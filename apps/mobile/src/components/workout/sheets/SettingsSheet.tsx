@@ -3,11 +3,12 @@ import { parseRestSec } from '@social-gym/domain/weight';
 import type { ReactElement } from 'react';
 
 import { formatClock } from '@/components/common/dates';
-import { Button, Field, Segmented, Sheet, Text } from '@/components/ui';
+import { Field, Segmented, Text } from '@/components/ui';
 import { rememberRest, rememberStep, rememberUnit } from '@/store/exercise-settings';
 
 import { useChange } from '../editor/editor';
 import type { Guide } from '../editor/useGuide';
+import { LiveSheet } from './LiveSheet';
 import { SettingField } from './SettingField';
 
 interface SettingsSheetProps {
@@ -27,11 +28,7 @@ export function SettingsSheet({ entryId, guide, onClose }: SettingsSheetProps): 
   const change = useChange();
   const { exercise, unit, step, restSec } = guide;
   return (
-    <Sheet
-      title={exercise.name}
-      onClose={onClose}
-      footer={<Button label="Done" onPress={onClose} />}
-    >
+    <LiveSheet title={exercise.name} onClose={onClose}>
       <Text tone="muted">This device remembers these for the exercise.</Text>
       <SettingField
         label="Rest"
@@ -62,6 +59,6 @@ export function SettingsSheet({ entryId, guide, onClose }: SettingsSheetProps): 
         parse={(text) => parseStep(text, unit)}
         onChange={(next) => rememberStep(exercise.id, unit, next)}
       />
-    </Sheet>
+    </LiveSheet>
   );
 }
