@@ -52,7 +52,7 @@ test('check 1: last time shows 80 × 5; check 2: 85 × 5 is a celebrated PR', as
   await page.goto('/');
   await expect(page.getByRole('switch', { name: /Post to followers/ })).toBeChecked();
   await expect(celebration).toBeHidden();
-  await page.goBack();
+  await button(page, 'Done').click();
   await expect
     .poll(async () => (await historyOf(lifter))[0])
     .toEqual({ shared: true, sets: '85x5!' });
@@ -88,8 +88,7 @@ test('check 4: a workout logged offline, through a kill, arrives after reconnect
   await page.reload();
   await startBench(page);
   await completeSet(page, '65,5', '5');
-  await field(page, 'Bench Press set 2 weight').fill('');
-  await page.keyboard.type('33,');
+  await field(page, 'Bench Press set 2 weight').fill('33,');
   await button(page, 'Minimise workout').click();
   await page.getByRole('tab', { name: 'Profile' }).click();
   await expect(button(page, 'Resume Workout')).toContainText('1 of 3 sets');
@@ -151,6 +150,10 @@ test('three exercises of three sets take 11 taps', async ({ server, openApp }) =
   await expect
     .poll(async () => (await historyOf(lifter))[0])
     .toEqual({ shared: false, sets: '82.5x5! 82.5x5 82.5x5 50x6 50x6 50x5 0x9 0x9 0x9' });
+
+  // Going back leaves the summary too.
+  await page.goBack();
+  await expect.poll(async () => (await historyOf(lifter))[0]?.shared).toBe(true);
 });
 
 test('correcting a typo moves the record to a later workout', async ({ server, openApp }) => {
