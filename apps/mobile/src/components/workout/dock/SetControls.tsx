@@ -19,7 +19,7 @@ import { Keyboard, StyleSheet } from 'react-native';
 
 import { Button, Row, Stack, Text, useColumnWidth } from '@/components/ui';
 import { useRacks } from '@/store/exercise-settings';
-import { spacing } from '@/theme';
+import { radii, spacing } from '@/theme';
 
 import { changeDraft, draftIn, useDraft, useEditor, type Editor } from '../editor/editor';
 import { NumberField } from '../editor/NumberField';
@@ -82,7 +82,7 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
         text={fieldText(set, field, unit)}
         error={fieldError(set, field)}
         size={30}
-        fits={field === 'weight' ? 4 : 2}
+        fits={field === 'reps' ? 2 : isNarrow ? 3.2 : 3.7}
         style={styles.figure}
       />
     </Stepper>
@@ -121,5 +121,5 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
   caption: { rowGap: 0 },
-  figure: { width: '100%', height: '100%', paddingBottom: spacing.lg },
+  figure: { width: '100%', height: '100%', paddingBottom: spacing.lg, borderRadius: radii.small },
 });

@@ -87,7 +87,7 @@ export function SetRow({
       text={fieldText(set, field, unit)}
       error={fieldError(set, field)}
       size={24}
-      fits={field === 'weight' ? 4 : 3}
+      fits={field === 'weight' ? 3.5 : 3}
       style={[
         columns[field],
         styles.field,

@@ -14,7 +14,9 @@ interface Revealing {
 }
 
 /** Room above a row for the head of its card. */
-const HEADROOM = 112;
+const HEADROOM = 132;
+/** While an earlier scroll is under way, a row that is in view may be about to leave it. */
+const SCROLL_MS = 600;
 
 /** The list shrinks when the keyboard or the rest timer comes up, and the row then follows. */
 export function useRevealing(): Revealing {
@@ -22,6 +24,7 @@ export function useRevealing(): Revealing {
   const content = useRef<View>(null);
   const row = useRef<View | null>(null);
   const viewport = useRef({ top: 0, height: 0 });
+  const scrolledAt = useRef(0);
   const animated = !useReducedMotion();
 
   function follow(): void {
@@ -29,7 +32,9 @@ export function useRevealing(): Revealing {
     row.current?.measureLayout(content.current, (_x, y, _width, rowHeight) => {
       const { top, height } = viewport.current;
       const spare = Math.max(0, height - rowHeight - spacing.sm);
-      if (y >= top && y - top <= spare) return;
+      const isInView = y >= top && y - top <= spare;
+      if (isInView && Date.now() - scrolledAt.current > SCROLL_MS) return;
+      scrolledAt.current = Date.now();
       scroller.current?.scrollTo({ y: Math.max(0, y - Math.min(spare, HEADROOM)), animated });
     });
   }

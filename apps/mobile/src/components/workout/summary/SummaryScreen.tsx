@@ -1,4 +1,5 @@
 import { useEffect, useState, type ReactElement } from 'react';
+import { useWindowDimensions } from 'react-native';
 
 import { attempt } from '@/components/common/attempt';
 import { dayLabel } from '@/components/common/dates';
@@ -26,8 +27,11 @@ import { Celebration, hasFeats } from './Celebration';
 import { useOutcome, type Outcome } from './outcome';
 import { Results } from './Results';
 
+const SHORT_SCREEN = 750;
+
 function Summary({ outcome }: { outcome: Outcome }): ReactElement {
   const { workout } = outcome;
+  const isShort = useWindowDimensions().height < SHORT_SCREEN;
   const isOffline = useIsOffline();
   const willPost = useActiveWorkout(({ summary }) => summary?.willPost ?? workout.shared);
   const [isFirstShowing] = useState(() => !useActiveWorkout.getState().summary?.isCelebrated);
@@ -41,12 +45,22 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
   }
 
   const recordSetId = outcome.exercises.find(({ record }) => record)?.record?.setId;
+  const addMedia = <AddLiftMedia workout={workout} setId={recordSetId} />;
   const rank = <RankChange workout={workout} />;
   return (
     <Screen
       footer={
         <>
-          <AddLiftMedia workout={workout} setId={recordSetId} />
+          {/* It starts on, so it must never be out of sight when Done is in sight. */}
+          <RowGroup>
+            <SwitchRow
+              title="Post to followers"
+              subtitle="Your lifts count for your rank either way"
+              value={willPost}
+              onChange={(value) => changeSummary({ willPost: value })}
+            />
+          </RowGroup>
+          {!isShort && addMedia}
           <Button size="large" label="Done" loading={isLeaving} onPress={leave} />
         </>
       }
@@ -70,14 +84,7 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
       <SaveFailureBanner />
       {isOffline && <SyncBanner />}
       <Results outcome={outcome} />
-      <RowGroup>
-        <SwitchRow
-          title="Post to followers"
-          subtitle="Your lifts count for your rank either way"
-          value={willPost}
-          onChange={(value) => changeSummary({ willPost: value })}
-        />
-      </RowGroup>
+      {isShort && addMedia}
     </Screen>
   );
 }
