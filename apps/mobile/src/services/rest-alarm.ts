@@ -2,6 +2,7 @@ import * as Haptics from 'expo-haptics';
 import * as Notifications from 'expo-notifications';
 import { Platform } from 'react-native';
 
+import { askForNotifications } from './notifications';
 import type { RestAlarm } from './rest-alarm.types';
 
 /** Names the one notification, and its Android channel. */
@@ -21,9 +22,7 @@ async function mayNotify(): Promise<boolean> {
       vibrationPattern: [0, 300, 150, 300],
     });
   }
-  const permission = await Notifications.getPermissionsAsync();
-  if (permission.granted || !permission.canAskAgain) return permission.granted;
-  return (await Notifications.requestPermissionsAsync()).granted;
+  return askForNotifications();
 }
 
 async function replaceNotification(alarm: RestAlarm | null): Promise<void> {
