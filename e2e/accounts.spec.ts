@@ -90,8 +90,9 @@ test('a passkey signs up, signs in, is kept as the last way in, and deletes', as
   await expect(page.getByText('The passkey prompt was closed')).toBeVisible();
   await device.recognisesOwner(true);
   await button(page, 'Use a passkey').click();
+  await expect(page.getByRole('tab', { name: 'Log' })).toBeVisible();
 
-  await button(page, 'Settings').click();
+  await page.goto('/settings');
   await page.getByRole('button', { name: 'Password and passkeys' }).click();
   await button(page, 'Remove passkey 1').click();
   await button(page, 'Remove').click();

@@ -1,4 +1,4 @@
-import { PaywallScreen } from '@/components/subscription/PaywallScreen';
+import { PlansScreen } from '@/components/subscription/PlansScreen';
 import { gated } from '@/components/shell/gated';
 
-export default gated('member', PaywallScreen);
+export default gated('member', PlansScreen);

@@ -1,20 +1,22 @@
 import { aboutApi, type About } from '@social-gym/domain/account';
-import { useQuery, type UseQueryResult } from '@tanstack/react-query';
+import { QueryClient, skipToken, useQuery, type UseQueryResult } from '@tanstack/react-query';
 
 import { passkeysWork } from '@/services/passkeys';
 
-import { useApiQuery } from './queries';
+import { call } from './api';
 
-/** Read before sign-in too, when there is no lifter's storage to keep it in. */
+// A cache of its own: the lifter's is emptied at sign-out, just as Welcome is asking.
+const serverFacts = new QueryClient({
+  defaultOptions: { queries: { networkMode: 'always', retry: false, gcTime: Infinity } },
+});
+
 export function useAbout(): UseQueryResult<About> {
-  return useApiQuery(aboutApi.get, {}, { keep: false });
+  return useQuery({ queryKey: ['about'], queryFn: () => call(aboutApi.get) }, serverFacts);
 }
 
-export function usePasskeysWork(): boolean {
+/** Undefined until the server has answered. */
+export function usePasskeysWork(): boolean | undefined {
   const about = useAbout().data;
-  const { data } = useQuery({
-    queryKey: ['passkeys work', about],
-    queryFn: () => (about ? passkeysWork(about) : false),
-  });
-  return data === true;
+  const queryFn = about ? (): Promise<boolean> => passkeysWork(about) : skipToken;
+  return useQuery({ queryKey: ['passkeys work', about], queryFn }, serverFacts).data;
 }

@@ -1,5 +1,6 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { meApi } from '@social-gym/domain/account';
+import { router } from 'expo-router';
 import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
@@ -11,6 +12,7 @@ import { AvatarPicker } from '@/components/wall/AvatarPicker';
 import { call } from '@/data/api';
 import { setMe, useMe } from '@/store/me';
 import { signOut } from '@/store/session';
+import { syncNow } from '@/sync/lifecycle';
 import { deviceTimeZone } from '@/sync/time-zone';
 
 import { DetailsFields } from './DetailsFields';
@@ -49,6 +51,8 @@ export function OnboardingScreen(): ReactElement {
     run('save', async () => {
       const body = { ...details, ...bodyweight, timeZone: deviceTimeZone() ?? me.timeZone };
       setMe(await call(meApi.putProfile, { body }));
+      router.replace('/paywall', { withAnchor: true });
+      void syncNow();
     }),
   );
 

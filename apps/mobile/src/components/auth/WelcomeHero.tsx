@@ -1,10 +1,11 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Hero, Icon, Pill, Row, Stack, Text } from '@/components/ui';
+import { Hero, Icon, Pill, Row, Stack, Text, useColumnWidth } from '@/components/ui';
 import { spacing } from '@/theme';
 
 export function WelcomeHero(): ReactElement {
+  const figure = useColumnWidth() < 360 ? 'figureLarge' : 'figureDisplay';
   return (
     <Hero style={styles.hero}>
       <Row>
@@ -22,12 +23,12 @@ export function WelcomeHero(): ReactElement {
           on.
         </Text>
       </Stack>
-      <Row gap="md" align="flex-end" wrap>
+      <Row gap="md" wrap>
         <Stack gap="none">
           <Text variant="caption" tone="onHeroMuted">
             Last time
           </Text>
-          <Text variant="figureDisplay" tone="onHeroMuted">
+          <Text variant={figure} tone="onHeroMuted">
             80 × 5
           </Text>
         </Stack>
@@ -38,7 +39,7 @@ export function WelcomeHero(): ReactElement {
           <Text variant="caption" tone="onHeroMuted">
             Today
           </Text>
-          <Text variant="figureDisplay" tone="onHeroAccent">
+          <Text variant={figure} tone="onHeroAccent">
             82.5 × 5
           </Text>
         </Stack>
@@ -58,5 +59,5 @@ export function WelcomeHero(): ReactElement {
 
 const styles = StyleSheet.create({
   hero: { flexGrow: 1, justifyContent: 'space-between', padding: spacing.xl },
-  arrow: { paddingBottom: spacing.md },
+  arrow: { paddingTop: spacing.lg },
 });

@@ -1,15 +1,12 @@
 import { aboutApi, authApi } from '@social-gym/domain/account';
 import { fireEvent, screen } from '@testing-library/react-native';
 
-import { queryClient } from '@/data/query-client';
 import { passkeysWork } from '@/services/passkeys';
 import { serverUrl } from '@/services/server-url';
 import { renderScreen } from '@/testing/device';
 import { FakeServer } from '@/testing/fake-server';
 
 import { WelcomeScreen } from './WelcomeScreen';
-
-afterAll(() => queryClient.clear());
 
 const about = { version: '1.0.0', contact: null, sendsMail: true, passkeys: null };
 

@@ -76,7 +76,7 @@ export function ProofSheet({
                 onPress={() => run('passkey', proveWithPasskey)}
               />
             )}
-            {!hasPassword && !passkeysWork && (
+            {!hasPassword && passkeysWork === false && (
               <Banner message="This needs your passkey. Use a device on which it works, or set a password with “Forgot password?” after signing out." />
             )}
           </>

@@ -20,7 +20,7 @@ import { useMe, useRefusal } from '@/store/me';
 import { spacing } from '@/theme';
 
 import { describeSubscription } from './describe';
-import { PlanChooser } from './PlanChooser';
+import { PlanChooser, type PlanChooserProps } from './PlanChooser';
 import { useIsInTabs } from './useIsInTabs';
 
 const BENEFITS: [IconName, string][] = [
@@ -30,7 +30,8 @@ const BENEFITS: [IconName, string][] = [
   ['musical-notes', 'Weekly wraps, and music with no ads'],
 ];
 
-export function PaywallScreen(): ReactElement {
+/** In place of a gated screen it needs no `onGranted`: the gate opens by itself. */
+export function PaywallScreen({ onGranted }: PlanChooserProps): ReactElement {
   const { subscription } = useMe();
   const inTabs = useIsInTabs();
   const isLockedOut = useRefusal('subscriber') !== null;
@@ -79,7 +80,7 @@ export function PaywallScreen(): ReactElement {
           />
         </RowGroup>
       )}
-      <PlanChooser />
+      <PlanChooser onGranted={onGranted} />
     </Screen>
   );
 }

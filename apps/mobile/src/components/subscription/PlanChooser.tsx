@@ -14,7 +14,11 @@ import { PlanOption } from './PlanOption';
 
 type Action = 'startTrial' | 'purchase' | 'restore';
 
-function Offers({ offers }: { offers: PlanOffer[] }): ReactElement {
+export interface PlanChooserProps {
+  onGranted?(): void;
+}
+
+function Offers({ offers, onGranted }: PlanChooserProps & { offers: PlanOffer[] }): ReactElement {
   const stored = useMe().subscription;
   const [plan, setPlan] = useState<Plan>(stored?.plan ?? 'annual');
   const { busy, problem, run } = useSubmission<Action>();
@@ -27,6 +31,7 @@ function Offers({ offers }: { offers: PlanOffer[] }): ReactElement {
     onPress: () =>
       void run(action, async () => {
         toast(describeSubscription(await billing[action](plan)), { tone: 'better' });
+        onGranted?.();
       }),
   });
 
@@ -70,7 +75,7 @@ function Offers({ offers }: { offers: PlanOffer[] }): ReactElement {
   );
 }
 
-export function PlanChooser(): ReactElement {
+export function PlanChooser(props: PlanChooserProps): ReactElement {
   const plans = useQuery({ queryKey: ['plans'], queryFn: billing.getPlans });
-  return <QueryView query={plans}>{(offers) => <Offers offers={offers} />}</QueryView>;
+  return <QueryView query={plans}>{(offers) => <Offers offers={offers} {...props} />}</QueryView>;
 }
