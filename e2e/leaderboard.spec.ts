@@ -98,3 +98,27 @@ test('a private lifter goes public from the pinned row, and keeps the board offl
   await expect(page.getByText(/You are offline\. Last updated/)).toBeVisible();
   await expect(rowsOf(page)).toHaveCount(1);
 });
+
+test('finishing a workout moves the rank, and the summary says so', async ({ server, openApp }) => {
+  await bencher(server, '81x5');
+  const page = await openApp(await bencher(server, '80x5'));
+  await page.getByRole('button', { name: 'Beat last time' }).click();
+  await page.getByRole('button', { name: 'Complete set' }).click();
+  await page.getByRole('button', { name: 'Finish' }).first().click();
+  await expect(page.getByText('Up 1 place to #1 in your class')).toBeVisible();
+});
+
+test('a reminder comes before the bodyweight goes stale, and one tap renews it', async ({
+  server,
+  openApp,
+}) => {
+  server.clock.advance(-85 * DAY_MS);
+  const lifter = await server.signUp();
+  server.clock.set(new Date());
+  const page = await openApp(lifter, '/leaderboard');
+  const reminder = page.getByText('Confirm your bodyweight within 6 days to stay ranked.');
+  await expect(reminder).toBeVisible();
+  await page.getByRole('button', { name: 'Weigh in' }).click();
+  await page.getByRole('button', { name: 'Confirm 82 kg' }).click();
+  await expect(reminder).toBeHidden();
+});

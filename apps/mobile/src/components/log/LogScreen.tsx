@@ -12,6 +12,7 @@ import { SessionRow } from '@/components/history/SessionRow';
 import { StreakTile } from '@/components/history/StreakTile';
 import { useIsArriving } from '@/components/history/useIsArriving';
 import { useToday } from '@/components/history/useToday';
+import { BodyweightReminder } from '@/components/leaderboard/BodyweightReminder';
 import { SyncBanner } from '@/components/sync/SyncBanner';
 import {
   Banner,
@@ -123,6 +124,7 @@ export function LogScreen(): ReactElement {
           action={{ label: 'See plans', onPress: () => router.push('/paywall') }}
         />
       )}
+      <BodyweightReminder />
       <TodayHero today={today} />
       <Row wrap>
         <Button
