@@ -30,6 +30,12 @@
       #root {
         display: flex;
       }
+      /* The router takes a covered screen out of the layout. Its lists would then measure as
+         empty, lose their place and load page after page. */
+      #root [aria-hidden='true'][style*='display: none'] {
+        display: flex !important;
+        visibility: hidden;
+      }
       @media (prefers-color-scheme: dark) {
         body {
           background: #0d1b2a;
