@@ -3,6 +3,7 @@ import { Readable } from 'node:stream';
 
 import type { ErrorBody } from '@social-gym/domain/api';
 import type { FastifyReply, FastifyRequest } from 'fastify';
+import parseRanges from 'range-parser';
 
 import { type ByteRange, type FileStore, MissingFileError } from './file-store';
 
@@ -34,8 +35,8 @@ export async function sendStoredFile(
   const { range: rangeHeader, 'if-range': ifRange, 'if-none-match': cached } = request.headers;
   if (cached === '*' || cached?.includes(etag)) return reply.code(304).headers(cacheHeaders).send();
 
-  const range = (ifRange ?? etag) === etag ? parseRange(rangeHeader, size) : undefined;
-  if (range && range.start > range.end) {
+  const range = (ifRange ?? etag) === etag ? rangeOf(size, rangeHeader) : undefined;
+  if (range === 'unsatisfiable') {
     return reply.code(416).header('content-range', `bytes */${size}`).send(OUT_OF_RANGE);
   }
 
@@ -59,13 +60,10 @@ export async function sendStoredFile(
     .send(body);
 }
 
-/**
- * One range, cut to the file; it starts after its end when nothing of it is in the file.
- * A malformed header and a list of ranges are ignored, as RFC 9110 allows.
- */
-function parseRange(header: string | undefined, size: number): ByteRange | undefined {
-  const [, first, last] = /^bytes=\s*(\d*)-(\d*)$/i.exec(header ?? '') ?? [];
-  if (first) return { start: Number(first), end: Math.min(Number(last || size), size - 1) };
-  if (last) return { start: Math.max(size - Number(last), 0), end: size - 1 };
-  return undefined;
+/** A malformed header and a list of ranges are ignored, as RFC 9110 allows. */
+function rangeOf(size: number, header = ''): ByteRange | 'unsatisfiable' | undefined {
+  const ranges = parseRanges(size, header);
+  // The parser refuses a suffix that is longer than the file, which asks for all of it.
+  if (ranges === -1) return /^bytes=-[1-9]/.test(header) ? undefined : 'unsatisfiable';
+  return ranges !== -2 && ranges.type === 'bytes' && ranges.length === 1 ? ranges[0] : undefined;
 }

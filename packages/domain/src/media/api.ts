@@ -1,7 +1,6 @@
 import { z } from 'zod';
 
 import { endpoint, idParams, idSchema } from '../api';
-import { meSchema } from '../lifter/schema';
 
 /**
  * The files of one upload. A video has a `poster`; ffmpeg adds `720p`, and a `frame` with its
@@ -58,6 +57,5 @@ export const mediaApi = {
     summary: 'Make an uploaded photo the avatar, or remove it with null',
     access: 'account',
     body: z.object({ mediaId: idSchema.nullable() }),
-    response: meSchema,
   }),
 };

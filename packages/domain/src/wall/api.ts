@@ -4,6 +4,7 @@ import { endpoint, idParams, idSchema, pageOf, pageQuery, textSchema } from '../
 import { EQUIPMENT } from '../exercise/schema';
 import { lifterCardSchema } from '../lifter/schema';
 import { mediaTypeSchema } from '../media/api';
+import { reactionsSchema } from '../reactions';
 
 export const MAX_CAPTION_LENGTH = 300;
 export const captionSchema = textSchema('Caption', MAX_CAPTION_LENGTH);
@@ -27,7 +28,7 @@ const taggedLiftSchema = z.object({
 });
 export type TaggedLift = z.output<typeof taggedLiftSchema>;
 
-export const postSchema = z.object({
+export const postSchema = reactionsSchema.extend({
   id: z.string(),
   userId: z.string(),
   author: lifterCardSchema,
