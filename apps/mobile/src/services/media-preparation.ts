@@ -44,8 +44,3 @@ export function posterOf(videoUri: string): Promise<string | null> {
       .finally(() => clearTimeout(timer));
   });
 }
-
-/** Adds a local file to an upload. React Native streams it from the disk. */
-export async function appendFile(form: FormData, name: string, uri: string): Promise<void> {
-  form.append(name, { uri, name, type: 'application/octet-stream' } as unknown as Blob);
-}

@@ -34,7 +34,3 @@ export async function posterOf(videoUri: string): Promise<string | null> {
   video.load();
   return frame && URL.createObjectURL(frame);
 }
-
-export async function appendFile(form: FormData, name: string, uri: string): Promise<void> {
-  form.append(name, await (await fetch(uri)).blob(), name);
-}

@@ -1,8 +1,4 @@
 import { gated } from '@/components/shell/gated';
-import { EmptyState, Screen } from '@/components/ui';
+import { WallScreen } from '@/components/wall/WallScreen';
 
-export default gated('subscriber', () => (
-  <Screen inTabs title="Wall">
-    <EmptyState icon="construct-outline" title="This tab is not built yet" />
-  </Screen>
-));
+export default gated('subscriber', WallScreen);

@@ -4,8 +4,9 @@ import { useState, type ReactElement } from 'react';
 import { Avatar, Banner, Button, Row, Stack } from '@/components/ui';
 import { call } from '@/data/api';
 import { messageOf } from '@/data/api-failure';
+import { appendFile } from '@/services/form-file';
 import type { PickedMedia } from '@/services/media-picker';
-import { appendFile, fileToSend } from '@/services/media-preparation';
+import { fileToSend } from '@/services/media-preparation';
 import { refreshMe, useMe } from '@/store/me';
 
 import { chooseMedia } from './choose-media';

@@ -3,12 +3,13 @@ import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { isGone } from '@/components/common/QueryView';
+import { useRefetchOnReturn } from '@/components/common/useRefetchOnReturn';
 import { SectionHeading, Stack } from '@/components/ui';
+import { usePosts, type PostFilter } from '@/data/posts';
 import { itemsOf } from '@/data/queries';
 import { useRefusal } from '@/store/me';
 import { radii } from '@/theme';
 
-import { usePosts, type PostFilter } from './post-lists';
 import { GRID_COLUMNS, PostTile } from './PostTile';
 
 const SHOWN = 2 * GRID_COLUMNS;
@@ -18,6 +19,7 @@ export function LifterPosts({ userId }: { userId: string }): ReactElement | null
   const filter: PostFilter = { scope: 'everyone', userId };
   const mayLook = useRefusal('subscriber') === null;
   const query = usePosts(filter, { enabled: mayLook });
+  useRefetchOnReturn(query, mayLook);
   const posts = itemsOf(query);
   if (!mayLook || posts.length === 0 || isGone(query.error)) return null;
 

@@ -1,16 +1,12 @@
 import type { Post } from '@social-gym/domain/wall';
-import { Image, type ImageContentFit, type ImageSource } from 'expo-image';
+import { Image, type ImageContentFit } from 'expo-image';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { cachedSource } from '@/components/ui/cachedSource';
 import { useIsOffline } from '@/data/connection';
 
 import { Unavailable } from './Overlay';
-
-/** A link's signature changes daily and its path never, so the path names it in the cache. */
-export function cachedSource(uri: string): ImageSource {
-  return { uri, cacheKey: uri.split('?')[0] };
-}
 
 interface PostPictureProps {
   post: Post;

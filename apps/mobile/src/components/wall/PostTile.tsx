@@ -7,13 +7,13 @@ import { StyleSheet } from 'react-native';
 
 import { formatClock } from '@/components/common/dates';
 import { Pill, Touchable } from '@/components/ui';
+import { cachedSource } from '@/components/ui/cachedSource';
+import type { PostFilter } from '@/data/posts';
 import { useUnit } from '@/store/me';
 import { makeStyles } from '@/theme';
 
 import { postLabel } from './labels';
 import { Mark } from './Overlay';
-import type { PostFilter } from './post-lists';
-import { cachedSource } from './PostPicture';
 
 export const GRID_COLUMNS = 3;
 

@@ -1,4 +1,3 @@
-import type { MediaType } from '@social-gym/domain/media';
 import type { SetTag } from '@social-gym/domain/wall';
 import { router } from 'expo-router';
 import { create } from 'zustand';
@@ -23,14 +22,13 @@ export const NOTHING_COMPOSED: Composition = { media: null, tag: null, replacedD
 export const useComposition = create<Composition>(() => NOTHING_COMPOSED);
 
 interface PostStart extends Partial<Omit<Composition, 'media'>> {
-  types?: MediaType[];
   caption?: string;
 }
 
 /** Opens the picker, and then the composer. */
 export async function startPost(start: PostStart = {}): Promise<void> {
-  const { types = ['photo', 'video'], caption, ...given } = start;
-  const media = await chooseMedia(types);
+  const { caption, ...given } = start;
+  const media = await chooseMedia(['photo', 'video']);
   if (!media) return;
   if (caption) useComposedCaption.setState({ caption });
   useComposition.setState({ ...NOTHING_COMPOSED, ...given, media });
