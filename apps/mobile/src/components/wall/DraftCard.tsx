@@ -3,7 +3,17 @@ import { useEffect, useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
 import { attempt } from '@/components/common/attempt';
-import { Button, Card, confirm, Icon, IconButton , ProgressBar, Row, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  confirm,
+  Icon,
+  IconButton,
+  ProgressBar,
+  Row,
+  Stack,
+  Text,
+} from '@/components/ui';
 import { openDraftFile, type Draft } from '@/sync/drafts';
 import { cancelUpload, discardDraft, retryDraft, useUpload } from '@/sync/uploads';
 import { makeStyles, radii, sizes, spacing } from '@/theme';

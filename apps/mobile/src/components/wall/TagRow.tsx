@@ -3,7 +3,17 @@ import { formatSet } from '@social-gym/domain/weight';
 import { useState, type ReactElement } from 'react';
 
 import { dayLabel } from '@/components/common/dates';
-import { Button, EmptyState, IconButton, ListRow, LoadingState , RowGroup, SectionHeading, Sheet, Stack } from '@/components/ui';
+import {
+  Button,
+  EmptyState,
+  IconButton,
+  ListRow,
+  LoadingState,
+  RowGroup,
+  SectionHeading,
+  Sheet,
+  Stack,
+} from '@/components/ui';
 import { useUnit } from '@/store/me';
 import { useOwnWorkouts } from '@/store/training';
 import { useExerciseLookUp } from '@/sync/exercises';
