@@ -1,4 +1,4 @@
 import { gated } from '@/components/shell/gated';
-import { EditWorkoutScreen } from '@/components/workout/EditWorkoutScreen';
+import { lazyEditor } from '@/components/workout/lazy-editor';
 
-export default gated('member', EditWorkoutScreen);
+export default gated('member', lazyEditor('EditWorkoutScreen'));

@@ -1,4 +1,4 @@
 import { gated } from '@/components/shell/gated';
-import { ActiveWorkoutScreen } from '@/components/workout/ActiveWorkoutScreen';
+import { lazyEditor } from '@/components/workout/lazy-editor';
 
-export default gated('member', ActiveWorkoutScreen);
+export default gated('member', lazyEditor('ActiveWorkoutScreen'));

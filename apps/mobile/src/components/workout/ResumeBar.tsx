@@ -16,7 +16,7 @@ const SUMMARY = '/workout/summary';
 
 /** A summary that was open when the app was killed comes back, once, with the first tab. */
 function useSummaryReopening(pathname: string): void {
-  const isOwed = useRef(useActiveWorkout.getState().summary !== null);
+  const isOwed = useRef(useActiveWorkout(({ summary }) => summary !== null));
   useEffect(() => {
     if (!isOwed.current || (pathname !== '/' && pathname !== SUMMARY)) return;
     isOwed.current = false;

@@ -1,0 +1,2 @@
+export { ActiveWorkoutScreen } from './ActiveWorkoutScreen';
+export { EditWorkoutScreen } from './EditWorkoutScreen';
