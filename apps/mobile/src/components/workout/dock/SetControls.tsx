@@ -12,7 +12,7 @@ import {
 } from '@social-gym/domain/draft';
 import type { Equipment } from '@social-gym/domain/exercise';
 import { verdictOf, type Gauge } from '@social-gym/domain/progression';
-import { formatLoading, formatSet, platesFor, toKg } from '@social-gym/domain/weight';
+import { formatLoading, formatSet, platesFor, toKg, type Unit } from '@social-gym/domain/weight';
 import type { Lift } from '@social-gym/domain/workout';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
@@ -21,7 +21,14 @@ import { Button, Row, Stack, Text, useColumnWidth } from '@/components/ui';
 import { useRacks } from '@/store/exercise-settings';
 import { radii, spacing } from '@/theme';
 
-import { changeDraft, draftIn, useDraft, useEditor, type Editor } from '../editor/editor';
+import {
+  changeDraft,
+  draftIn,
+  useChange,
+  useDraft,
+  useEditor,
+  type Editor,
+} from '../editor/editor';
 import { NumberField } from '../editor/NumberField';
 import { toggleSet } from '../editor/ticking';
 import { useGuide } from '../editor/useGuide';
@@ -48,12 +55,29 @@ function complete(editor: Editor): void {
   changeDraft(editor.store, selectFirstUnticked);
 }
 
+/** It acts on whichever set is current, so the steppers need not render when that changes. */
+function useNudge(
+  unit: Unit,
+  step: number,
+  first: number,
+): (field: SetField, sign: 1 | -1) => void {
+  const change = useChange();
+  return (field, sign) =>
+    change((draft) => {
+      const setId = draft.currentSetId ?? '';
+      return field === 'reps'
+        ? nudgeReps(draft, setId, sign)
+        : nudgeWeight(draft, setId, { change: sign * step, unit, firstKg: toKg(first, unit) });
+    });
+}
+
 export function SetControls({ entryId }: { entryId: string }): ReactElement | null {
   const editor = useEditor();
   const { exercise, unit, step, rows } = useGuide(entryId);
   const set = useDraft((draft) => placeOf(draft, draft.currentSetId)?.set);
   const rack = useRacks((racks) => racks[unit]);
   const isNarrow = useColumnWidth() < NARROW;
+  const nudge = useNudge(unit, step, exercise.equipment === 'barbell' ? rack.bar : step);
   const row = rows.find(({ id }) => id === set?.id);
   if (!set || !row) return null;
 
@@ -61,16 +85,6 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
   const hasBar = equipment === 'barbell';
   const error = setError(set);
   const loading = hasBar && !error && set.weightKg !== null && platesFor(set.weightKg, rack);
-
-  function nudge(field: SetField, sign: 1 | -1): void {
-    const firstKg = toKg(hasBar ? rack.bar : step, unit);
-    changeDraft(editor.store, (draft) => {
-      const setId = draft.currentSetId ?? '';
-      return field === 'reps'
-        ? nudgeReps(draft, setId, sign)
-        : nudgeWeight(draft, setId, { change: sign * step, unit, firstKg });
-    });
-  }
 
   const stepper = (field: SetField, label: string, caption: string): ReactElement => (
     <Stepper field={field} caption={caption} isNarrow={isNarrow} onStep={nudge}>

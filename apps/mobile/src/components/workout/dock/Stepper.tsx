@@ -46,18 +46,24 @@ function StepButton({
   );
 }
 
-export function Stepper({ caption, children, ...button }: StepperProps): ReactElement {
+export function Stepper({
+  field,
+  caption,
+  isNarrow,
+  onStep,
+  children,
+}: StepperProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.stepper, styles[button.field]]}>
-      <StepButton {...button} sign={-1} />
+    <View style={[styles.stepper, styles[field]]}>
+      <StepButton field={field} isNarrow={isNarrow} onStep={onStep} sign={-1} />
       <View style={styles.reading}>
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.1} style={styles.caption}>
           {caption}
         </Text>
         {children}
       </View>
-      <StepButton {...button} sign={1} />
+      <StepButton field={field} isNarrow={isNarrow} onStep={onStep} sign={1} />
     </View>
   );
 }
