@@ -3,6 +3,7 @@ import { account } from './account/account.feature';
 import { auth } from './auth/auth.feature';
 import { backup } from './backup/backup.feature';
 import { bodyweight } from './bodyweight/bodyweight.feature';
+import { comments } from './comments/comments.feature';
 import { directory } from './directory/directory.feature';
 import { exercises } from './exercises/exercises.feature';
 import { dataExport } from './export/export.feature';
@@ -43,6 +44,7 @@ export const features: Feature[] = [
   media,
   wall,
   reactions,
+  comments,
   moderation,
   templates,
   messages,

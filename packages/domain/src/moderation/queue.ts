@@ -2,13 +2,25 @@ import { z } from 'zod';
 
 import { endpoint, idParams, pageOf, pageQuery } from '../api';
 import { lifterCardSchema } from '../lifter';
-import { reportTargetFields } from './reports';
+import { reportTargetFields, type ReportType } from './reports';
 
 export const decisionSchema = z.enum(
   ['hide', 'dismiss', 'approve', 'strike', 'ban'],
   'decision must be hide, dismiss, approve, strike or ban.',
 );
 export type Decision = z.output<typeof decisionSchema>;
+
+/** What a moderator may do about a target. Dismissing a held lift would leave it held for good. */
+export function decisionsOn(subject: {
+  targetType: ReportType;
+  held: boolean;
+  bannable: boolean;
+}): Decision[] {
+  const decisions: Decision[] = [subject.held ? 'approve' : 'dismiss'];
+  if (subject.targetType === 'lift') decisions.push('strike');
+  else if (subject.targetType !== 'user') decisions.push('hide');
+  return subject.bannable ? [...decisions, 'ban'] : decisions;
+}
 
 /** Reported content as a moderator is shown it. With a video, the picture is its poster. */
 export const previewSchema = z.object({

@@ -56,3 +56,10 @@ export function seesPost(viewer: ViewerId, post: string, author: string): Sql {
   return sql`(not ${p}.deleted and (not ${p}.hidden or ${p}.user_id = ${viewer})
     and ${seesContentOf(viewer, author)} and not ${hasReported(viewer, 'post', sql`${p}.id`)})`;
 }
+
+/** Given that the viewer sees what it is about. A followers-only lifter's comments show to all. */
+export function seesComment(viewer: ViewerId, comment: string, author: string): Sql {
+  const c = raw(comment);
+  return sql`((not ${c}.hidden or ${c}.user_id = ${viewer})
+    and ${seesLifter(viewer, author)} and not ${hasReported(viewer, 'comment', sql`${c}.id`)})`;
+}
