@@ -30,3 +30,12 @@ export function driftedCounts(db: Db): Promise<object[]> {
 export async function clearBoards(db: Db): Promise<void> {
   await query(db, sql`with counts as (delete from leaderboard_counts) delete from users`);
 }
+
+/** The lifts that wait in the moderators' queue without a reporter. */
+export function heldLifts(db: Db): Promise<{ id: string; ownerId: string }[]> {
+  return query(
+    db,
+    sql`select target_id as id, owner_id from reports
+        where target_type = 'lift' and reporter_id is null and status = 'open'`,
+  );
+}

@@ -187,6 +187,25 @@ test('a save costs the board no statement without a ranked lift, one without a n
   expect(await cost({ 'bench-press': '60x5' })).toBe(1);
 });
 
+test('the play mark needs a video of the ranking set that the viewer may see', async () => {
+  const [lifter, viewer] = [await server.signUp(), await server.signUp()];
+  const workout = await bench(lifter, '60x5 80x5 80x5');
+  const [warmUp, , lastSet] = workout.exercises[0]!.sets;
+  const markAfter = async (id: string, setId: string, { isVideo = true, hidden = false } = {}) => {
+    await execute(
+      server.context.db,
+      sql`insert into posts (id, user_id, media_id, caption, workout_id, set_id, is_video, hidden, created_at)
+          values (${id}, ${lifter.id}, ${id}, '', ${workout.id}, ${setId}, ${isVideo}, ${hidden}, now())`,
+    );
+    return (await boardFor(viewer)).items[0]!.videoPostId;
+  };
+
+  expect(await markAfter('warm-up', warmUp!.id)).toBeNull();
+  expect(await markAfter('photo', lastSet!.id, { isVideo: false })).toBeNull();
+  expect(await markAfter('hidden', lastSet!.id, { hidden: true })).toBeNull();
+  expect(await markAfter('video', lastSet!.id)).toBe('video');
+});
+
 test('a purge takes the counts with it', async () => {
   const [{ id: userId }, other] = [await bencher('gone', '100x5'), await bencher('stays', '80x5')];
   await server.context.db.transaction(async (trx) => {
