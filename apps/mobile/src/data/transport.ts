@@ -30,6 +30,14 @@ function isOurs(endpoint: Endpoint, { status, data, headers }: AxiosResponse): b
   return endpoint.response ? typeof data === 'object' && data !== null : status === 204;
 }
 
+function parseOrNull(text: string): unknown {
+  try {
+    return JSON.parse(text);
+  } catch {
+    return null;
+  }
+}
+
 /** One round trip. It knows nothing of sessions. */
 export async function send(
   endpoint: Endpoint,
@@ -48,12 +56,17 @@ export async function send(
       'Content-Type': form ? 'multipart/form-data' : 'application/json',
     },
     timeout: movesFile ? 0 : TIMEOUT_MS,
+    responseType: endpoint.download ? 'text' : undefined,
     signal,
     onUploadProgress: onProgress && (({ progress }) => onProgress(progress ?? 0)),
   });
   const response = await (movesFile ? request : flagIfSlow(request)).catch((error: unknown) => {
     if (isCancel(error)) throw error;
   });
+
+  // A download is read as text, but its refusal is JSON like any other.
+  if (endpoint.download && response && response.status >= 300)
+    response.data = parseOrNull(response.data);
 
   const isAnswered = response !== undefined && isOurs(endpoint, response);
   useConnection.setState({ isUnanswered: !isAnswered });

@@ -1,3 +1,8 @@
-export async function appendFile(form: FormData, name: string, uri: string): Promise<void> {
-  form.append(name, await (await fetch(uri)).blob(), name);
+export async function appendFile(
+  form: FormData,
+  name: string,
+  uri: string,
+  fileName = name,
+): Promise<void> {
+  form.append(name, await (await fetch(uri)).blob(), fileName);
 }

@@ -34,7 +34,9 @@ export type ParsedRequestOf<E extends Endpoint> = {
 
 export type ResponseOf<E extends Endpoint> = E['response'] extends z.ZodType
   ? z.output<E['response']>
-  : void;
+  : E['download'] extends string
+    ? string
+    : void;
 
 export function endpoint<const E extends Endpoint>(definition: E): E {
   return definition;

@@ -9,6 +9,12 @@ export const EXPORT_FORMAT = { format: 'social-gym', version: 1 } as const;
 export const exportFormatSchema = z.enum(['json', 'csv'], 'format must be json or csv.');
 export type ExportFormat = z.output<typeof exportFormatSchema>;
 
+export const EXPORT_TYPES = { json: 'application/json', csv: 'text/csv' } as const;
+
+export function exportFileName(format: ExportFormat, date: string): string {
+  return `social-gym-${date}.${format}`;
+}
+
 export const portableWorkoutSchema = workoutInputSchema.safeExtend({
   id: idSchema,
   localDate: plainDateSchema('localDate'),
