@@ -1,6 +1,10 @@
 import * as Notifications from 'expo-notifications';
 
+import { keyValue } from './key-value';
+
 export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
+
+const ASKED_KEY = 'asked-for-notifications';
 
 // The app's one handler. An open app has its own rest timer and toasts, so the system adds nothing.
 Notifications.setNotificationHandler({
@@ -13,7 +17,11 @@ Notifications.setNotificationHandler({
 });
 
 export async function notificationPermission(): Promise<NotificationPermission> {
-  return (await Notifications.getPermissionsAsync()).status;
+  const { status, canAskAgain } = await Notifications.getPermissionsAsync();
+  if (status !== 'denied' || !canAskAgain) return status;
+  // From Android 13, this is the answer both before the first question and after one refusal.
+  const [wasAsked] = await keyValue.getMany([ASKED_KEY]);
+  return wasAsked ? 'denied' : 'undetermined';
 }
 
 /**
@@ -23,5 +31,7 @@ export async function notificationPermission(): Promise<NotificationPermission> 
 export async function askForNotifications(): Promise<boolean> {
   const permission = await notificationPermission();
   if (permission !== 'undetermined') return permission === 'granted';
-  return (await Notifications.requestPermissionsAsync()).granted;
+  const { granted } = await Notifications.requestPermissionsAsync();
+  await keyValue.setMany([[ASKED_KEY, 'yes']]);
+  return granted;
 }

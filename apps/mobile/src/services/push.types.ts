@@ -1,6 +1,4 @@
 export interface PushNotice {
-  /** A later notice with the same key takes the place of the earlier one. */
-  key: string;
   title: string;
   body?: string;
   /** The screen that it opens. */

@@ -16,7 +16,7 @@ export const pushService: PushService = {
   },
 };
 
-/** Tells the lifter, unless notifications are denied or the notice's screen is the one in view. */
+/** Tells the lifter, unless notifications are denied or the app is in the background. */
 export async function raiseNotification(notice: PushNotice): Promise<void> {
   if ((await notificationPermission()) === 'denied') return;
   if (AppState.currentState !== 'background') handlers.forEach((handler) => handler(notice));
@@ -24,20 +24,19 @@ export async function raiseNotification(notice: PushNotice): Promise<void> {
 
 function noticeOf({ kind, actor, target }: Activity): PushNotice {
   const who = `@${actor.handle}`;
-  const key = [kind, actor.id, target?.id].join('/');
   if (target && kind === 'comment') {
     const path = `/comments/${target.type}/${target.id}`;
-    return { key, title: `${who} commented on your ${target.type}`, path };
+    return { title: `${who} commented on your ${target.type}`, path };
   }
   if (target) {
     const path = `/${target.type === 'post' ? 'posts' : 'shared'}/${target.id}`;
-    return { key, title: `${who} cheered your ${target.type}`, path };
+    return { title: `${who} cheered your ${target.type}`, path };
   }
   if (kind === 'follow-request') {
-    return { key, title: `${who} asked to follow you`, path: '/requests' };
+    return { title: `${who} asked to follow you`, path: '/requests' };
   }
   const deed = kind === 'follow' ? 'started following you' : 'accepted your follow request';
-  return { key, title: `${who} ${deed}`, path: `/lifters/${actor.id}` };
+  return { title: `${who} ${deed}`, path: `/lifters/${actor.id}` };
 }
 
 export function startNotifications(): () => void {

@@ -1,0 +1,4 @@
+import { ModerationScreen } from '@/components/moderation/ModerationScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('moderator', ModerationScreen);
