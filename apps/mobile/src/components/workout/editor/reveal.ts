@@ -13,8 +13,8 @@ interface Revealing {
   scrollProps: ScrollViewProps;
 }
 
-/** Room above a row for the head of its card. */
-const HEADROOM = 132;
+/** Room above a row for the head of its card, or the sets before it. */
+const HEADROOM = 190;
 /** While an earlier scroll is under way, a row that is in view may be about to leave it. */
 const SCROLL_MS = 600;
 
