@@ -1,12 +1,12 @@
 import type { Post } from '@social-gym/domain/wall';
 import { Image, type ImageContentFit } from 'expo-image';
-import { useState, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { cachedSource } from '@/components/ui/cachedSource';
-import { useIsOffline } from '@/data/connection';
 
 import { Unavailable } from './Overlay';
+import { useLoadableLink } from './useLoadableLink';
 
 interface PostPictureProps {
   post: Post;
@@ -15,12 +15,7 @@ interface PostPictureProps {
 
 /** A post's photo or poster over its blur. If it fails, the thumbnail may still be on the device. */
 export function PostPicture({ post, fit = 'cover' }: PostPictureProps): ReactElement {
-  const isOffline = useIsOffline();
-  const [failures, setFailures] = useState<string[]>([]);
-  // What failed offline gets another try once the connection is back.
-  const attemptAt = (link: string): string => `${isOffline} ${link}`;
-  const links = [post.posterUrl ?? post.mediaUrl, post.thumbUrl];
-  const link = links.find((each) => !failures.includes(attemptAt(each)));
+  const { link, onError } = useLoadableLink([post.posterUrl ?? post.mediaUrl, post.thumbUrl]);
   return (
     <>
       <Image
@@ -31,7 +26,7 @@ export function PostPicture({ post, fit = 'cover' }: PostPictureProps): ReactEle
         recyclingKey={post.id}
         cachePolicy="memory-disk"
         accessibilityLabel=""
-        onError={() => link && setFailures([...failures, attemptAt(link)])}
+        onError={onError}
         style={StyleSheet.absoluteFill}
       />
       {!link && <Unavailable message="This picture did not load" />}

@@ -1,19 +1,17 @@
 import type { Post } from '@social-gym/domain/wall';
 import { formatSet } from '@social-gym/domain/weight';
-import { Image } from 'expo-image';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { formatClock } from '@/components/common/dates';
 import { Pill, Touchable } from '@/components/ui';
-import { cachedSource } from '@/components/ui/cachedSource';
 import type { PostFilter } from '@/data/posts';
 import { useUnit } from '@/store/me';
 import { makeStyles } from '@/theme';
 
 import { postLabel } from './labels';
 import { Mark } from './Overlay';
+import { Thumbnail } from './Thumbnail';
 
 export const GRID_COLUMNS = 3;
 
@@ -32,15 +30,7 @@ export function PostTile({ post, filter }: { post: Post; filter: PostFilter }): 
       onPress={() => openViewer(post, filter)}
       style={styles.tile}
     >
-      <Image
-        source={cachedSource(post.thumbUrl)}
-        placeholder={{ thumbhash: post.thumbhash }}
-        placeholderContentFit="cover"
-        recyclingKey={post.id}
-        cachePolicy="memory-disk"
-        accessibilityLabel=""
-        style={StyleSheet.absoluteFill}
-      />
+      <Thumbnail post={post} />
       {durationSec !== null && (
         <Mark icon="play" label={formatClock(durationSec)} style={styles.length} />
       )}
