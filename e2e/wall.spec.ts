@@ -128,6 +128,29 @@ test('offline, thumbnails show and a draft survives a reload', async ({ server, 
   expect((await lifter.call(wallApi.list, { query: { userId: lifter.id } })).items).toHaveLength(1);
 });
 
+test('a reported post goes at once, and a moderator hides it', async ({ server, openApp }) => {
+  const lifter = await server.signUp();
+  const { id } = await postMedia(lifter, { caption: 'Buy my pills' });
+  const reporter = await openApp(await server.signUp(), '/wall');
+  await showFeed(reporter);
+  await postOf(reporter, 'Buy my pills').getByRole('button', { name: 'Post options' }).click();
+  await reporter.getByText('Report post').click();
+  await reporter.getByText('Spam or advertising').click();
+  await expect(postOf(reporter, 'Buy my pills')).toBeHidden();
+
+  const moderator = await openApp(await server.signUp({ role: 'moderator' }), '/moderation');
+  await expect(moderator.getByText('Buy my pills')).toBeVisible();
+  await expect(moderator.locator('img[src*="/full?"]').first()).toHaveJSProperty(
+    'naturalWidth',
+    300,
+  );
+  await button(moderator, 'Hide').first().click();
+  await expect(moderator.getByText('Buy my pills')).toBeHidden();
+
+  const author = await openApp(lifter, `/posts/${id}`);
+  await expect(author.getByText('A moderator removed this post.')).toBeVisible();
+});
+
 test('the views keep their place, and the viewer swipes, edits and deletes', async ({
   server,
   openApp,

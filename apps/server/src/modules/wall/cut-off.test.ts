@@ -1,13 +1,14 @@
 import { accountApi, meApi } from '@social-gym/domain/account';
 import { mediaApi } from '@social-gym/domain/media';
-import { cheerApi, topicOf } from '@social-gym/domain/reactions';
+import { moderationApi, reportApi, type Decision } from '@social-gym/domain/moderation';
+import { cheerApi, commentApi, topicOf } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
 import { DAY_MS } from '@social-gym/domain/time';
 import { wallApi, type Post } from '@social-gym/domain/wall';
+import { nanoid } from 'nanoid';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { execute, sql } from '../../db/sql';
-import type { Viewer } from '../../middlewares/authenticate';
 import { TEST_PASSWORD, type TestLifter } from '../../testing/lifters';
 import { sampleVideo } from '../../testing/media-samples';
 import { mediaOnDisk, postMedia, statusOf, upload } from '../../testing/posts';
@@ -15,7 +16,6 @@ import { TestSocket } from '../../testing/socket';
 import { useTestServer } from '../../testing/use-test-server';
 import { logWorkout } from '../../testing/workouts';
 import { PURGE_JOB } from '../account/account.service';
-import { postReportable } from './post-reportable';
 
 const server = useTestServer();
 
@@ -37,19 +37,15 @@ async function newScene(): Promise<Scene> {
 }
 
 function report(reporter: TestLifter, post: Post) {
-  return execute(
-    server.context.db,
-    sql`insert into reports (reporter_id, target_type, target_id, owner_id, reason, created_at)
-        values (${reporter.id}, 'post', ${post.id}, ${post.userId}, 'Spam', now())`,
-  );
+  return reporter.call(reportApi.post, { body: { ...targetOf(post), reason: 'Spam' } });
 }
 
-function judge({ id, userId: ownerId }: Post, verdict: 'hidden' | null) {
-  return postReportable.setVerdict!(server.context, server.context.db, { id, ownerId }, verdict);
-}
-
-function ban({ id }: TestLifter) {
-  return execute(server.context.db, sql`update users set banned = true where id = ${id}`);
+async function moderate(post: Post, decision: Decision) {
+  const moderator = await server.signUp({ role: 'moderator' });
+  await report(await server.signUp(), post);
+  const params = { id: nanoid() };
+  await moderator.call(moderationApi.decide, { params, body: { ...targetOf(post), decision } });
+  return () => moderator.call(moderationApi.undo, { params });
 }
 
 function block(blocker: TestLifter, blocked: TestLifter) {
@@ -65,6 +61,7 @@ async function reach({ author, viewer, post }: Scene) {
   return {
     lists: await Promise.all(lists.map(isListed)),
     link: (await viewer.fetch(wallApi.get, { params: { id: post.id } })).status,
+    comments: (await viewer.fetch(commentApi.list, { params: targetOf(post) })).status,
     files: await Promise.all(files.map(statusOf)),
     avatar: await statusOf(post.author.avatarUrl!),
   };
@@ -73,13 +70,14 @@ async function reach({ author, viewer, post }: Scene) {
 const OPEN = {
   lists: [true, true, true],
   link: 200,
+  comments: 200,
   files: [200, 200, 200],
   avatar: 200,
 };
-const SHUT = { lists: [false, false, false], link: 404, files: [404, 404, 404] };
+const SHUT = { lists: [false, false, false], link: 404, comments: 404, files: [404, 404, 404] };
 
 const cuts: [name: string, avatar: number, cut: (scene: Scene) => Promise<unknown>][] = [
-  ['hiding', 200, ({ post }) => judge(post, 'hidden')],
+  ['hiding', 200, ({ post }) => moderate(post, 'hide')],
   ['reporting', 200, ({ viewer, post }) => report(viewer, post)],
   ['blocking', 404, ({ viewer, author }) => block(viewer, author)],
   ['being blocked', 404, ({ viewer, author }) => block(author, viewer)],
@@ -88,7 +86,7 @@ const cuts: [name: string, avatar: number, cut: (scene: Scene) => Promise<unknow
     200,
     ({ author }) => author.call(meApi.patch, { body: { privacy: 'followers' } }),
   ],
-  ['banning', 404, ({ author }) => ban(author)],
+  ['banning', 404, ({ post }) => moderate(post, 'ban')],
   ['deleting the post', 200, ({ author, post }) => author.call(wallApi.delete, { params: post })],
   [
     'deleting the account',
@@ -141,11 +139,11 @@ test('a followers-only post is open to an accepted follower, until removed', asy
 test('the author sees that a post was removed, and an undo brings it back', async () => {
   const scene = await newScene();
   const { author, post } = scene;
-  await judge(post, 'hidden');
+  const undo = await moderate(post, 'hide');
   const edited = await postMedia(author, { id: post.id, mediaId: post.mediaId, caption: 'Again' });
   expect(edited.hidden).toBe(true);
 
-  await judge(post, null);
+  await undo();
   expect(await reach(scene)).toEqual(OPEN);
 });
 
@@ -161,9 +159,8 @@ test('a moderator opens a private post’s files once it is reported, and while 
   await setPrivacy('public');
   await report(viewer, post);
   await setPrivacy('followers');
-  const holder = { id: moderator.id, origin: server.url } as Viewer;
-  const [preview] = await postReportable.preview(server.context, holder, [post.id]);
-  const { imageUrl, videoUrl } = preview!;
+  const { items } = await moderator.call(moderationApi.queue, { query: { limit: 100 } });
+  const { imageUrl, videoUrl } = items.find(({ targetId }) => targetId === post.id)!.preview!;
   expect([await statusOf(imageUrl!), await statusOf(videoUrl!)]).toEqual([200, 200]);
 
   await execute(
