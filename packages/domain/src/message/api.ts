@@ -12,6 +12,7 @@ export const messageInputSchema = z
   .object({
     recipientId: idSchema,
     text: messageTextSchema.optional(),
+    /** One of the sender's own. */
     templateId: idSchema.optional(),
   })
   .refine(({ text, templateId }) => text ?? templateId, {
@@ -27,7 +28,7 @@ export const messageSchema = z.object({
   recipientId: z.string(),
   text: z.string().nullable(),
   templateId: z.string().nullable(),
-  /** The template as it was when sent. */
+  /** The template as it was when sent. Null while a moderator keeps it hidden. */
   template: templateSnapshotSchema.nullable(),
   /** Counts up within a conversation. */
   position: z.number(),
@@ -70,7 +71,7 @@ export const messageApi = {
     access: 'subscriber',
     params: userIdParams,
     query: pageQuery,
-    response: pageOf(messageSchema),
+    response: pageOf(messageSchema).extend({ lifter: lifterCardSchema, isMutual: z.boolean() }),
   }),
   send: endpoint({
     method: 'PUT',

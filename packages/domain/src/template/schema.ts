@@ -24,7 +24,7 @@ export const templateInputSchema = z.object({
   description: textSchema('Description', TEMPLATE_LIMITS.description).default(''),
   public: z.boolean('public must be true or false.').default(false),
   items: z
-    .array(templateItemSchema)
+    .array(templateItemSchema, 'items must be a list of exercises.')
     .min(1, 'Add at least one exercise.')
     .max(WORKOUT_LIMITS.exercises, `A template has at most ${WORKOUT_LIMITS.exercises} exercises.`),
 });

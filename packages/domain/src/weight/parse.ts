@@ -46,6 +46,10 @@ export function parseReps(text: string): Parsed {
   return parseWhole(text, 'Reps', 1, WORKOUT_LIMITS.reps);
 }
 
+export function parseSetCount(text: string): Parsed {
+  return parseWhole(text, 'Sets', 1, WORKOUT_LIMITS.sets);
+}
+
 export function parseRestSec(text: string): Parsed {
   return parseWhole(text, 'Rest', 0, WORKOUT_LIMITS.restSec, ' s');
 }

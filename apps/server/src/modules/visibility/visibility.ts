@@ -63,3 +63,11 @@ export function seesComment(viewer: ViewerId, comment: string, author: string): 
   return sql`((not ${c}.hidden or ${c}.user_id = ${viewer})
     and ${seesLifter(viewer, author)} and not ${hasReported(viewer, 'comment', sql`${c}.id`)})`;
 }
+
+/** In the Library. What is built in has no author, so `author` comes from a left join. */
+export function seesPublicTemplate(viewer: ViewerId, template: string, author: string): Sql {
+  const t = raw(template);
+  return sql`(${t}.public and not ${t}.hidden
+    and (${t}.owner_id is null or ${seesContentOf(viewer, author)})
+    and not ${hasReported(viewer, 'template', sql`${t}.id`)})`;
+}

@@ -1,0 +1,145 @@
+import { catalogueExercise } from '@social-gym/domain/catalogue';
+import type { Exercise } from '@social-gym/domain/exercise';
+import type { Template, TemplateInput, TemplateItem } from '@social-gym/domain/template';
+
+import { empty, execute, json, query, queryOne, sql, type Db, type Sql } from '../../db/sql';
+import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
+import { seesPublicTemplate } from '../visibility/visibility';
+import { wordsOf } from './words';
+
+export interface TemplateRow extends Omit<Template, 'owner' | 'items'> {
+  owner: LifterCardRow | null;
+  items: TemplateItem[];
+  customExercises: Pick<Exercise, 'id' | 'name' | 'muscleGroup' | 'equipment'>[] | null;
+  place: number;
+}
+
+/** As the index `templates_library` has it. */
+const place = sql`(case when t.owner_id is null then -2147483647 else -t.saves end)`;
+
+function selectTemplates(condition: Sql): Sql {
+  return sql`select t.id, t.owner_id, t.name, t.description, t.items, t.public, t.hidden, t.saves,
+      t.source_id, ${place} as place,
+      case when u.id is not null then ${lifterCardColumn('u')} end as owner,
+      (select json_agg(json_build_object('id', e.id, 'name', e.name,
+                'muscleGroup', e.muscle_group, 'equipment', e.equipment))
+       from custom_exercises e where e.id = any(t.custom_exercise_ids)) as custom_exercises
+    from templates t left join users u on u.id = t.owner_id
+    where not t.deleted and ${condition}`;
+}
+
+export function findTemplates(db: Db, ids: string[]): Promise<TemplateRow[]> {
+  return query(db, selectTemplates(sql`t.id = any(${ids})`));
+}
+
+export function findPublic(db: Db, viewerId: string, id: string): Promise<TemplateRow | undefined> {
+  return queryOne(
+    db,
+    selectTemplates(sql`t.id = ${id} and ${seesPublicTemplate(viewerId, 't', 'u')}`),
+  );
+}
+
+/** The lifter's copy of a template, or the template itself if it is theirs. */
+export function findCopy(
+  db: Db,
+  userId: string,
+  sourceId: string,
+): Promise<TemplateRow | undefined> {
+  return queryOne(
+    db,
+    selectTemplates(sql`t.owner_id = ${userId} and ${sourceId} in (t.id, t.source_id)`),
+  );
+}
+
+export function findOwn(
+  db: Db,
+  userId: string,
+  afterId: string,
+  limit: number,
+): Promise<TemplateRow[]> {
+  const own = selectTemplates(sql`t.owner_id = ${userId} and t.id > ${afterId}`);
+  return query(db, sql`${own} order by t.id limit ${limit}`);
+}
+
+export function findLibrary(
+  db: Db,
+  viewerId: string,
+  words: string[],
+  after: [place: number, id: string] | undefined,
+  limit: number,
+): Promise<TemplateRow[]> {
+  const starts = words.map((word) => `'${word}':*`).join(' & ');
+  const listed = selectTemplates(sql`${seesPublicTemplate(viewerId, 't', 'u')}
+    ${starts ? sql`and t.words @@ ${starts}::tsquery` : empty}
+    ${after ? sql`and (${place}, t.id) > (${after[0]}, ${after[1]})` : empty}`);
+  return query(db, sql`${listed} order by ${place}, t.id limit ${limit}`);
+}
+
+/** Whoever owns it, deleted or not. */
+export function findStored(db: Db, id: string): Promise<{ ownerId: string | null } | undefined> {
+  return queryOne(db, sql`select owner_id from templates where id = ${id}`);
+}
+
+export async function countOwn(db: Db, userId: string): Promise<number> {
+  const row = await queryOne<{ count: number }>(
+    db,
+    sql`select count(*) from templates where owner_id = ${userId} and not deleted`,
+  );
+  return row!.count;
+}
+
+/** Tells whether it was written: a deleted template, or another owner's, is left alone. */
+export async function upsertTemplate(
+  db: Db,
+  ownerId: string | null,
+  template: TemplateInput & { id: string; sourceId?: string },
+): Promise<boolean> {
+  const { id, name, description, items, sourceId } = template;
+  const customIds = items.map((item) => item.exerciseId).filter((each) => !catalogueExercise(each));
+  const written = await execute(
+    db,
+    sql`insert into templates (id, owner_id, name, description, items, custom_exercise_ids, words,
+          public, source_id)
+        values (${id}, ${ownerId}, ${name}, ${description}, ${json(items)}, ${customIds},
+          array_to_tsvector(${wordsOf(`${name} ${description}`)}), ${template.public}, ${sourceId})
+        on conflict (id) do update
+        set name = excluded.name, description = excluded.description, items = excluded.items,
+            custom_exercise_ids = excluded.custom_exercise_ids, words = excluded.words,
+            public = excluded.public
+        where templates.owner_id is not distinct from excluded.owner_id and not templates.deleted`,
+  );
+  return written > 0;
+}
+
+export async function markDeleted(db: Db, userId: string, id: string): Promise<boolean> {
+  const marked = await execute(
+    db,
+    sql`update templates set deleted = true, public = false, source_id = null, name = '',
+          description = '', items = '[]', custom_exercise_ids = '{}', words = ''
+        where id = ${id} and owner_id = ${userId}`,
+  );
+  return marked > 0;
+}
+
+export async function setHidden(db: Db, id: string, hidden: boolean): Promise<void> {
+  await execute(db, sql`update templates set hidden = ${hidden} where id = ${id}`);
+}
+
+export async function countSave(trx: Db, userId: string, id: string): Promise<void> {
+  await execute(
+    trx,
+    sql`with counted as (
+          insert into template_saves (template_id, user_id)
+          select id, ${userId} from templates where id = ${id} and not deleted for no key update
+          on conflict do nothing returning template_id)
+        update templates set saves = saves + 1 where id in (select template_id from counted)`,
+  );
+}
+
+export async function uncountSaves(trx: Db, userId: string): Promise<void> {
+  await execute(
+    trx,
+    sql`update templates set saves = saves - 1
+        where id in (select template_id from template_saves where user_id = ${userId})`,
+  );
+}
