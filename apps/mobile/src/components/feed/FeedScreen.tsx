@@ -5,6 +5,7 @@ import type { ReactElement } from 'react';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PagedList } from '@/components/common/PagedList';
 import { useRefetchOnReturn } from '@/components/common/useRefetchOnReturn';
+import { MessagesButton } from '@/components/messages/MessagesButton';
 import { EmptyState, IconButton, Screen } from '@/components/ui';
 import { useApiList } from '@/data/queries';
 
@@ -23,7 +24,10 @@ export function FeedScreen(): ReactElement {
       scroll={false}
       banner={<OfflineBanner updatedAt={feed.dataUpdatedAt} />}
       actions={
-        <IconButton icon="search" label="Find lifters" variant="outlined" onPress={openSearch} />
+        <>
+          <IconButton icon="search" label="Find lifters" variant="outlined" onPress={openSearch} />
+          <MessagesButton />
+        </>
       }
     >
       <PagedList

@@ -3,6 +3,7 @@ import type { ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
 import { goBack } from '@/components/common/navigation';
+import { saveWorkoutAsTemplate } from '@/components/templates/save-workout';
 import { confirm, ListRow, RowGroup, SwitchRow, toast } from '@/components/ui';
 import { AddLiftMedia } from '@/components/wall/AddLiftMedia';
 import { useConfirmedWorkouts } from '@/sync/confirmed-workouts';
@@ -42,6 +43,12 @@ export function WorkoutActions({ workout }: { workout: OwnWorkout }): ReactEleme
             onPress={() => router.push(`/shared/${id}`)}
           />
         )}
+        <ListRow
+          chevron
+          icon="clipboard-outline"
+          title="Save as template"
+          onPress={() => saveWorkoutAsTemplate(workout)}
+        />
       </RowGroup>
       <AddLiftMedia workout={workout} />
       <RowGroup>

@@ -16,6 +16,7 @@ import { useUnit } from '@/store/me';
 import { useOwnWorkouts } from '@/store/training';
 import { useExerciseLookUp } from '@/sync/exercises';
 import type { WorkoutSummary } from '@/sync/history';
+import { useTemplates } from '@/sync/templates';
 import { typography } from '@/theme';
 
 import { LogHero } from './heroes';
@@ -69,7 +70,8 @@ interface UpNextHeroProps {
 export function UpNextHero({ session, today }: UpNextHeroProps): ReactElement {
   const lookUp = useExerciseLookUp();
   const workout = useOwnWorkouts([session])?.find(({ id }) => id === session.id);
-  const planned = workout ? planOf(workout, 'target').exercises : [];
+  const templates = useTemplates();
+  const planned = workout ? planOf(workout, 'target', templates).exercises : [];
   // The summary names the exercises, so the hero has its full height before any set is read.
   const ids = session.bests.map(({ exerciseId }) => exerciseId);
   const shown = ids.length > MOST_LINES ? ids.slice(0, MOST_LINES - 1) : ids;

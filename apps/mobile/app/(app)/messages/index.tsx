@@ -1,0 +1,4 @@
+import { ConversationsScreen } from '@/components/messages/ConversationsScreen';
+import { gated } from '@/components/shell/gated';
+
+export default gated('subscriber', ConversationsScreen);
