@@ -14,7 +14,7 @@ test('an imported file gives last time’s numbers, and can be exported and undo
   openApp,
 }) => {
   const page = await openApp(await server.signUp());
-  await page.getByRole('button', { name: 'Import your history' }).click();
+  await page.getByRole('button', { name: /^Import from/ }).click();
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
   await (

@@ -20,7 +20,8 @@ const KINDS: [RegExp, SetKind][] = [
 
 /** NaN unless the whole cell is a number. A comma and a dot both mean the decimal point. */
 function numberIn(cell: string): number {
-  return /^[+-]?(\d+([.,]\d*)?|[.,]\d+)$/.test(cell) ? Number(cell.replace(',', '.')) : NaN;
+  const text = cell.normalize('NFKC').replace(',', '.');
+  return /^[+-]?(\d+(\.\d*)?|\.\d+)(e[+-]?\d+)?$/i.test(text) ? Number(text) : NaN;
 }
 
 const quoted = (cell: string): string => `“${cell.slice(0, 30)}”`;
