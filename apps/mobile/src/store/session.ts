@@ -41,7 +41,10 @@ function onDenied({ status }: ApiFailure): void {
 async function open(credentials: Credentials, me?: Me): Promise<void> {
   const storage = new UserStorage(credentials.userId);
   await openStores(storage);
-  if (me) setMe(me);
+  if (me) {
+    setMe(me);
+    await useAccount.saved();
+  }
   // A keychain outlives the app, so after a reinstall there are tokens but no account.
   if (!useAccount.getState().me) return useSession.setState({ phase: 'signedOut' });
 
@@ -82,7 +85,6 @@ export async function signIn(tokens: Tokens): Promise<void> {
   const credentials = new Credentials(me.id, tokens);
   await credentials.store();
   await open(credentials, me);
-  await useAccount.saved();
 }
 
 async function eraseData(storage: UserStorage): Promise<void> {

@@ -85,7 +85,7 @@ export function OwnProfileScreen(): ReactElement {
       />
       <Row>
         <StatTile label="Workouts" value={history.length.toLocaleString('en')} />
-        <StatTile label="Lifted" value={formatVolume(liftedKg, me.unit)} unit={me.unit} />
+        <StatTile label={`Lifted, ${me.unit}`} value={formatVolume(liftedKg, me.unit)} />
         <StatTile
           label="Week streak"
           value={weekStreak(

@@ -14,6 +14,7 @@ export async function writeBodyweights(
   userId: string,
   weighIns: WeighIn[],
 ): Promise<void> {
+  if (weighIns.length === 0) return;
   await upsertWeighIns(trx, userId, weighIns);
   await copyLatestToProfile(trx, userId);
 }

@@ -20,9 +20,6 @@ import {
 } from './imports.queries';
 import type { FileWorkout, TrainingFile } from './reading';
 
-/** Keeps each statement, and each stretch of work between two, small. */
-const WORKOUTS_PER_WRITE = 1000;
-
 function asLogged({ entries, ...workout }: FileWorkout, matcher: ExerciseMatcher): LoggedWorkout {
   const { startedAt, finishedAt, localDate, name, note } = workout;
   const exercises = entries.map((entry) => ({
@@ -74,15 +71,17 @@ async function newWeighInsIn(db: Db, userId: string, file: TrainingFile): Promis
   return [...byDate.values()];
 }
 
-async function changeBodyweights(
+/** Ranks follow a changed bodyweight in a transaction of their own: see `writeHistory`. */
+async function changingLog<Result>(
   context: Context,
-  trx: Db,
   userId: string,
-  weighIns: WeighIn[],
-): Promise<void> {
-  if (weighIns.length === 0) return;
-  await writeBodyweights(trx, userId, weighIns);
-  await react(context, trx, 'lifter', { userId });
+  work: (trx: Db) => Promise<Result>,
+): Promise<Result> {
+  const locked = <Value>(step: (trx: Db) => Promise<Value>): Promise<Value> =>
+    context.db.transaction((trx) => lockHistory(trx, userId).then(() => step(trx)));
+  const result = await locked(work);
+  await locked((trx) => react(context, trx, 'lifter', { userId }));
+  return result;
 }
 
 export interface ImportRequest {
@@ -98,8 +97,7 @@ export function importTraining(
   userId: string,
   { file, fileName, matches, dryRun }: ImportRequest,
 ): Promise<ImportResult> {
-  return context.db.transaction(async (trx) => {
-    await lockHistory(trx, userId);
+  return changingLog(context, userId, async (trx) => {
     const matcher = new ExerciseMatcher(await customExercisesOf(trx, userId), matches);
     const workouts = await newWorkoutsIn(trx, userId, file, matcher);
     const weighIns = await newWeighInsIn(trx, userId, file);
@@ -107,13 +105,13 @@ export function importTraining(
 
     if (id) {
       const exercises = await writeExercises(trx, userId, matcher.toWrite());
-      for (let at = 0; at < workouts.length; at += WORKOUTS_PER_WRITE) {
-        const writes = workouts
-          .slice(at, at + WORKOUTS_PER_WRITE)
-          .map((workout) => ({ workout, importId: id }));
-        await writeHistory(context, trx, userId, writes);
-      }
-      await changeBodyweights(context, trx, userId, weighIns);
+      await writeBodyweights(trx, userId, weighIns);
+      await writeHistory(
+        context,
+        trx,
+        userId,
+        workouts.map((workout) => ({ workout, importId: id })),
+      );
       await insertImport(trx, userId, {
         id,
         fileName,
@@ -142,13 +140,11 @@ export function importTraining(
 }
 
 export async function undoImport(context: Context, userId: string, id: string): Promise<void> {
-  await context.db.transaction(async (trx) => {
-    await lockHistory(trx, userId);
+  await changingLog(context, userId, async (trx) => {
     const undone = await deleteImport(trx, userId, id);
     if (!undone) throw notFound('import');
     await eraseWorkouts(context, trx, userId, undone.workoutIds);
-    await changeBodyweights(
-      context,
+    await writeBodyweights(
       trx,
       userId,
       undone.weighInDates.map((date) => ({ date, weightKg: null })),

@@ -24,13 +24,15 @@ export interface HistoryWrite {
 /** A replay is recognised for this many later writes to the same workout. */
 const REMEMBERED_WRITES = 100;
 
+const WORKOUTS_PER_STATEMENT = 1000;
+
 const unique = (values: string[]): string[] => [...new Set(values)];
 const exerciseIdsOf = (workouts: LoggedWorkout[]): string[] =>
   unique(workouts.flatMap(({ exercises }) => exercises.map(({ exerciseId }) => exerciseId)));
 
 /**
- * The one way into history, for one workout or thousands, in a fixed number of statements. The
- * caller's transaction has taken `lockHistory`.
+ * The one way into history, for one workout or thousands. The caller's transaction has taken
+ * `lockHistory` and calls this once, since ranks stay clear of deadlock only within one change.
  */
 export async function writeHistory(
   context: Context,
@@ -57,8 +59,11 @@ export async function writeHistory(
     deleted: workout.exercises.length === 0,
   }));
   const rows = measured.map(({ bests: _bests, ...row }) => row);
-  if ((await upsertWorkouts(trx, userId, rows, context.now())) < rows.length)
-    throw notFound('workout');
+  for (let at = 0; at < rows.length; at += WORKOUTS_PER_STATEMENT) {
+    const batch = rows.slice(at, at + WORKOUTS_PER_STATEMENT);
+    const written = await upsertWorkouts(trx, userId, batch, context.now());
+    if (written < batch.length) throw notFound('workout');
+  }
 
   const replaced = writes.flatMap(({ previous }) => previous ?? []);
   const touched = [...workouts, ...replaced];

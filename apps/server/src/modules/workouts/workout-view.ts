@@ -37,13 +37,19 @@ export function toWorkout(row: WorkoutRow, viewerId: string): Workout {
       const { name, equipment } =
         catalogueExercise(entry.exerciseId) ??
         row.customExercises!.find(({ id }) => id === entry.exerciseId)!;
-      return {
-        ...entry,
-        name,
-        equipment,
-        note: isOwner ? entry.note : null,
-        sets: entry.sets.map((set) => ({ ...set, isPR: row.recordSetIds.includes(set.id) })),
-      };
+      // Spelled out, since spreading costs more than all else in a page of 480 sets.
+      const sets = entry.sets.map(({ id, weightKg, reps, done, restSec, kind, rpe }) => ({
+        id,
+        weightKg,
+        reps,
+        done,
+        restSec,
+        kind,
+        rpe,
+        isPR: row.recordSetIds.includes(id),
+      }));
+      const { id, exerciseId, superset } = entry;
+      return { id, exerciseId, name, equipment, note: isOwner ? entry.note : null, superset, sets };
     }),
   };
 }

@@ -3,7 +3,7 @@ import { createHash } from 'node:crypto';
 import { refusalFor } from '@social-gym/domain/access';
 import type { Page, PageQuery } from '@social-gym/domain/api';
 import type { HistoryChanges, Workout } from '@social-gym/domain/history';
-import { localDateOf, notAheadOf } from '@social-gym/domain/time';
+import { HOUR_MS, localDateOf, notAheadOf } from '@social-gym/domain/time';
 import type { LoggedWorkout, WorkoutInput } from '@social-gym/domain/workout';
 
 import type { Context } from '../../context';
@@ -62,11 +62,11 @@ function asReceived(id: string, input: WorkoutInput, timeZone: string, now: Date
   const { revision: _revision, localDate, ...content } = input;
   const finishedAt = notAheadOf(input.finishedAt, now);
   const startedAt = input.startedAt < finishedAt ? input.startedAt : finishedAt;
-  // No zone is a day away from UTC, so any other date comes from a wrong clock.
+  // Zones run from 12 hours behind UTC to 14 ahead, so any other date comes from a wrong clock.
+  const dateAt = (offsetHours: number): string =>
+    new Date(Date.parse(startedAt) + offsetHours * HOUR_MS).toISOString().slice(0, 10);
   const isPlausible =
-    localDate !== undefined &&
-    localDate >= localDateOf(startedAt, 'Etc/GMT+12') &&
-    localDate <= localDateOf(startedAt, 'Pacific/Kiritimati');
+    localDate !== undefined && localDate >= dateAt(-12) && localDate <= dateAt(14);
   const date = isPlausible ? localDate : localDateOf(startedAt, timeZone);
   return { ...content, id, startedAt, finishedAt, localDate: date };
 }

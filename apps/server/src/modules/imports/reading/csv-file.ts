@@ -88,7 +88,8 @@ class CsvReading {
     const startedAt = this.dates.get(row.cell('start'));
     if (!startedAt)
       throw new SkippedRow(`“${row.cell('start').slice(0, 40)}” is not a date that we can read.`);
-    const key = row.cell('workoutId') || `${startedAt}\n${row.cell('title').normalize('NFKC').toLowerCase()}`;
+    const key =
+      row.cell('workoutId') || `${startedAt}\n${row.cell('title').normalize('NFKC').toLowerCase()}`;
     const gathering = this.gatherings.get(key) ?? {
       workout: this.workoutOf(row, startedAt),
       supersets: [],

@@ -100,7 +100,10 @@ describe('layouts', () => {
     ],
     ['saved with tabs', strong.replaceAll(',', '\t')],
     ['saved with a byte-order mark and CRLF', `\uFEFF${strong.replaceAll('\n', '\r\n')}\r\n`],
-    ['with exponents and full-width digits', strong.replace('62.5', '6.25E+01').replace('140', '１４０')],
+    [
+      'with exponents and full-width digits',
+      strong.replace('62.5', '6.25E+01').replace('140', '１４０'),
+    ],
     ['in capitals', strong.toUpperCase()],
     [
       'under a title, with empty rows',
