@@ -1,5 +1,7 @@
 import { create } from 'zustand';
 
+import { backoffMs } from './backoff';
+
 interface Connection {
   hasNetwork: boolean;
   /** Whether the latest call went without an answer from our server. */
@@ -21,12 +23,35 @@ export function useIsOffline(): boolean {
   return useConnection(isOffline);
 }
 
-/** Calls back each time that the server comes within reach again. */
+/** After this long without a return, the next one is news again. */
+const CALM_MS = 60_000;
+
+/**
+ * Calls back each time that the server comes within reach again. Returns in quick succession are
+ * spaced out, or a call that always fails among others that succeed would be retried without pause.
+ */
 export function onReconnect(listener: () => void): () => void {
-  return useConnection.subscribe((now, before) => {
-    const gainedNetwork = now.hasNetwork && !before.hasNetwork;
-    if (gainedNetwork || (before.isUnanswered && !now.isUnanswered)) listener();
+  let recentReturns = 0;
+  let lastReturnAt = 0;
+  let timer: ReturnType<typeof setTimeout> | undefined;
+
+  const notify = (): void => {
+    clearTimeout(timer);
+    timer = undefined;
+    lastReturnAt = Date.now();
+    listener();
+  };
+  const stop = useConnection.subscribe((now, before) => {
+    if (now.hasNetwork && !before.hasNetwork) return notify();
+    if (!before.isUnanswered || now.isUnanswered || timer !== undefined) return;
+    recentReturns = Date.now() - lastReturnAt > CALM_MS ? 0 : recentReturns + 1;
+    if (recentReturns === 0) notify();
+    else timer = setTimeout(notify, backoffMs(recentReturns));
   });
+  return () => {
+    stop();
+    clearTimeout(timer);
+  };
 }
 
 const SLOW_CALL_MS = 3000;

@@ -90,6 +90,19 @@ describe('the outbox', () => {
     expect(unsent().map((item) => item.refusal)).toEqual([undefined]);
   });
 
+  test('one call that is never answered is retried with backoff, though others succeed', async () => {
+    const server = await newDevice();
+    let attempts = 0;
+    server.fateOf = (each) =>
+      each.startsWith('PUT') && ++attempts < 100 ? 'unreachable' : 'delivered';
+    jest.useFakeTimers({ doNotFake: ['nextTick', 'setImmediate', 'queueMicrotask'] });
+    await saveWorkout(workoutOf({ squat: '100x5' }));
+    await jest.advanceTimersByTimeAsync(60_000);
+    jest.useRealTimers();
+    expect(attempts).toBeGreaterThan(3);
+    expect(attempts).toBeLessThan(25);
+  });
+
   test('a save that the device cannot store fails aloud and shows nowhere', async () => {
     await newDevice();
     jest.spyOn(keyValue, 'setMany').mockRejectedValueOnce(new Error('The disk is full'));
