@@ -1,14 +1,19 @@
 import { accountApi, authApi } from '@social-gym/domain/account';
 import { exerciseApi } from '@social-gym/domain/history';
-import { cheerApi } from '@social-gym/domain/reactions';
+import { mediaApi } from '@social-gym/domain/media';
+import { messageApi } from '@social-gym/domain/message';
+import { reportApi } from '@social-gym/domain/moderation';
+import { cheerApi, commentApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
-import { importApi } from '@social-gym/domain/transfer';
+import { templateApi } from '@social-gym/domain/template';
+import { exportApi, importApi } from '@social-gym/domain/transfer';
 import { nanoid } from 'nanoid';
 import { expect, test } from 'vitest';
 
 import { query, raw, sql } from '../../db/sql';
 import { addTestPasskey } from '../../testing/authenticator';
 import { TEST_PASSWORD, type TestLifter } from '../../testing/lifters';
+import { postMedia, upload } from '../../testing/posts';
 import { useTestServer } from '../../testing/use-test-server';
 import { logWorkout } from '../../testing/workouts';
 import { createResetLink } from '../auth/reset.service';
@@ -60,6 +65,35 @@ async function train(lifter: TestLifter) {
   return logWorkout(lifter, lifts, { id: markedId(), name: MARK, note: MARK, shared: true });
 }
 
+async function mingle(lifter: TestLifter, friend: TestLifter, friendsWorkoutId: string) {
+  const comment = (author: TestLifter, targetType, targetId, id) =>
+    author.call(commentApi.put, { params: { id }, body: { targetType, targetId, text: 'Nice' } });
+  const report = (reporter: TestLifter, targetType, targetId) =>
+    reporter.call(reportApi.post, { body: { targetType, targetId, reason: 'Spam' } });
+
+  const post = await postMedia(lifter, { id: markedId(), caption: MARK });
+  await lifter.call(mediaApi.setAvatar, { body: { mediaId: (await upload(lifter)).id } });
+  await comment(lifter, 'workout', friendsWorkoutId, markedId());
+  const friendsComment = await comment(friend, 'post', post.id, nanoid());
+  await report(lifter, 'comment', friendsComment.id);
+  await report(friend, 'post', post.id);
+
+  const template = await lifter.call(templateApi.put, {
+    params: { id: markedId() },
+    body: {
+      name: MARK,
+      public: true,
+      items: [{ exerciseId: 'squat', sets: 3, reps: 5, restSec: 90 }],
+    },
+  });
+  const body = { recipientId: friend.id, text: MARK, templateId: template.id };
+  await lifter.call(messageApi.send, { params: { id: markedId() }, body });
+  await friend.call(messageApi.send, {
+    params: { id: nanoid() },
+    body: { recipientId: lifter.id, text: 'Thanks' },
+  });
+}
+
 test('after the purge, no table and no stored file holds anything of the lifter', async () => {
   const [friend, rival] = [await server.signUp(), await server.signUp()];
   const friendsWorkout = await logWorkout(friend, { squat: '120x5' }, { shared: true });
@@ -78,6 +112,12 @@ test('after the purge, no table and no stored file holds anything of the lifter'
   });
   await friend.call(cheerApi.put, { params: { targetType: 'workout', targetId: workout.id } });
   await lifter.call(socialApi.block, { params: { userId: rival.id } });
+  await mingle(lifter, friend, friendsWorkout.id);
+
+  // The lifter has used every feature, so this is also the fullest test of the export.
+  const exported = await (await lifter.fetch(exportApi.get)).json();
+  expect(Object.keys(exported).filter((name) => exported[name].length === 0)).toEqual([]);
+  expect((await allFiles()).length).toBeGreaterThan(filesBefore.length);
 
   const traces = async () =>
     (await allRows()).filter((row) => row.includes(lifter.id) || row.includes(MARK));

@@ -1,18 +1,19 @@
 import { query, sql, type Db, type Sql } from '../../db/sql';
-
-const handleOf = (id: Sql): Sql => sql`(select handle from users where id = ${id})`;
+import { seesLifter } from '../visibility/visibility';
 
 /**
  * What a lifter stored besides their training. Each selects a unique, indexed `key`, by which it
  * is paged; its other columns are the exported item.
  */
 export function sectionsOf(userId: string): Record<string, Sql> {
+  const handleOf = (id: Sql): Sql =>
+    sql`(select handle from users u where u.id = ${id} and ${seesLifter(userId, 'u')})`;
   return {
     following: sql`select followee_id as key, ${handleOf(sql`followee_id`)}, accepted, created_at
       from follows where follower_id = ${userId}`,
     followers: sql`select follower_id as key, ${handleOf(sql`follower_id`)}, accepted, created_at
       from follows where followee_id = ${userId}`,
-    blocked: sql`select blocked_id as key, ${handleOf(sql`blocked_id`)}, created_at
+    blocked: sql`select blocked_id as key, (select handle from users where id = blocked_id), created_at
       from blocks where blocker_id = ${userId}`,
     posts: sql`select id as key, id, media_id, is_video, caption, workout_id, set_id, hidden, created_at
       from posts where user_id = ${userId} and not deleted`,
@@ -20,6 +21,12 @@ export function sectionsOf(userId: string): Record<string, Sql> {
       from comments where user_id = ${userId}`,
     cheers: sql`select target_id || target_type as key, target_type, target_id, created_at
       from cheers where user_id = ${userId} and not withdrawn`,
+    templates: sql`select id as key, id, name, description, items, public, saves
+      from templates where owner_id = ${userId} and not deleted`,
+    messages: sql`select id as key, ${handleOf(sql`sender_id`)} as sender,
+        ${handleOf(sql`recipient_id`)} as recipient, text, template, sent_at, read_at
+      from messages where sender_id = ${userId}
+        or (recipient_id = ${userId} and ${handleOf(sql`sender_id`)} is not null)`,
     reports: sql`select id as key, target_type, target_id, reason, status, created_at
       from reports where reporter_id = ${userId}`,
     passkeys: sql`select id as key, created_at, used_at from passkeys where user_id = ${userId}`,

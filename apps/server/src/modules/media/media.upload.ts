@@ -23,7 +23,7 @@ function explainRefusal(error: unknown): never {
   throw new ApiError(REFUSAL_STATUSES[error.code] ?? 422, error.code, error.message);
 }
 
-async function keep(
+export async function keepMedia(
   context: Context,
   userId: string,
   id: string,
@@ -58,7 +58,7 @@ export async function uploadMedia(
     const files = await receiveFiles(request, outputDirectory, maxBytes);
     const media = await processor.process({ ...files, outputDirectory }).catch(explainRefusal);
     if (isOnboarding && media.mediaType === 'video') throw refused('profile_required');
-    await keep(context, viewer.id, id, media);
+    await keepMedia(context, viewer.id, id, media);
   });
 
   const stored = await findMedia(context.db, id);
