@@ -61,16 +61,33 @@ export function findOwn(
   return query(db, sql`${own} order by t.id limit ${limit}`);
 }
 
-export function findLibrary(
+const FEW_MATCHES = 200;
+
+/**
+ * The planner cannot tell a rare prefix from a common one, and would walk the whole Library for a
+ * rare one. So the word index is asked first, and the walk is left to words that end it soon.
+ */
+async function matching(db: Db, words: string[]): Promise<Sql> {
+  const starts = words.map((word) => `'${word}':*`).join(' & ');
+  const hasWords = sql`t.words @@ ${starts}::tsquery`;
+  const matches = await query<{ id: string }>(
+    db,
+    sql`with matches as materialized (
+          select id from templates t where public and not hidden and ${hasWords})
+        select id from matches limit ${FEW_MATCHES + 1}`,
+  );
+  return matches.length > FEW_MATCHES ? hasWords : sql`t.id = any(${matches.map(({ id }) => id)})`;
+}
+
+export async function findLibrary(
   db: Db,
   viewerId: string,
   words: string[],
   after: [place: number, id: string] | undefined,
   limit: number,
 ): Promise<TemplateRow[]> {
-  const starts = words.map((word) => `'${word}':*`).join(' & ');
   const listed = selectTemplates(sql`${seesPublicTemplate(viewerId, 't', 'u')}
-    ${starts ? sql`and t.words @@ ${starts}::tsquery` : empty}
+    ${words.length > 0 ? sql`and ${await matching(db, words)}` : empty}
     ${after ? sql`and (${place}, t.id) > (${after[0]}, ${after[1]})` : empty}`);
   return query(db, sql`${listed} order by ${place}, t.id limit ${limit}`);
 }

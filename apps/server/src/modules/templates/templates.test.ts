@@ -12,6 +12,7 @@ import { execute, sql } from '../../db/sql';
 import { TEST_PASSWORD, type TestLifter } from '../../testing/lifters';
 import { BENCH_DAY, putTemplate } from '../../testing/templates';
 import { useTestServer } from '../../testing/use-test-server';
+import { upsertTemplate } from './templates.queries';
 
 const server = useTestServer();
 
@@ -172,4 +173,22 @@ test('a page takes the same statements however long it is', async () => {
   const page = (limit: number) =>
     server.statementsOf(() => lifter.call(templateApi.library, { query: { limit } }));
   expect(await page(100)).toHaveLength((await page(1)).length);
+});
+
+test('a search for a common word pages through every match', async () => {
+  const { id: ownerId } = await server.signUp();
+  const viewer = await server.signUp();
+  for (let count = 0; count < 205; count += 1) {
+    const template = { ...BENCH_DAY, id: randomUUID(), name: 'Everyday', public: true };
+    await upsertTemplate(server.context.db, ownerId, template);
+  }
+  const found = new Set<string>();
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await viewer.call(templateApi.library, {
+      query: { q: 'everyd', cursor, limit: 100 },
+    });
+    page.items.forEach(({ id }) => found.add(id));
+    cursor = page.nextCursor;
+  }
+  expect(found.size).toBe(205);
 });
