@@ -1,0 +1,3 @@
+export * from './api';
+export * from './genres';
+export * from './queue';
