@@ -51,7 +51,7 @@ async function writeServiceWorker(): Promise<void> {
       pictureCache(
         'pictures',
         ({ request, url }) =>
-          request.destination === 'image' && url.pathname.startsWith('/api/media/'),
+          request.destination === 'image' && /^\/api\/(media|tracks)\//.test(url.pathname),
         100,
       ),
     ],

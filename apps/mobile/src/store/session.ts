@@ -13,6 +13,7 @@ import { setUserStorage, UserStorage } from '@/data/user-storage';
 import { draftFilesOf } from '@/services/draft-files';
 import { clearPictureCache } from '@/services/picture-cache';
 import { claimStorage } from '@/services/single-window';
+import { trackFilesOf } from '@/services/track-files';
 import { openHistory } from '@/sync/confirmed-workouts';
 import { startSyncing } from '@/sync/lifecycle';
 import { openOutbox } from '@/sync/outbox';
@@ -90,7 +91,11 @@ export async function signIn(tokens: Tokens): Promise<void> {
 async function eraseData(storage: UserStorage): Promise<void> {
   await storage.erase();
   // The account is gone already, so a file that will not go must not fail the sign-out.
-  await Promise.allSettled([draftFilesOf(storage.userId).remove(() => true), clearPictureCache()]);
+  await Promise.allSettled([
+    draftFilesOf(storage.userId).remove(() => true),
+    trackFilesOf(storage.userId).erase(),
+    clearPictureCache(),
+  ]);
 }
 
 /** The lifter's data stays on the device, unsent work included, unless `erase` is set. */
