@@ -30,6 +30,8 @@ export function openAudioOutput(listener: AudioListener): AudioOutput {
     if (status.didJustFinish) return listener.onEnd();
     // Until there is sound to play, both systems report a wanted track as not playing.
     if (!status.isLoaded || status.isBuffering) return;
+    // A late report about the track before.
+    if (!player.isLoaded) return;
     if (pendingSeekSec !== null) return seek(pendingSeekSec);
     listener.onProgress(status.currentTime);
     listener.onPlayingChange(status.timeControlStatus !== 'paused');

@@ -9,7 +9,7 @@ export class FakePlayer {
   isReleased = false;
   lockScreen: AudioMetadata | null = null;
   lockScreenActivations = 0;
-  private listener: ((status: Partial<AudioStatus>) => void) | null = null;
+  listener: ((status: Partial<AudioStatus>) => void) | null = null;
 
   constructor(readonly options: AudioPlayerOptions) {}
 

@@ -99,6 +99,8 @@ test('check 11: a track plays in the background mode, with controls on the lock 
 
 test('the buttons follow a pause from the lock screen, but not a wait for the network', async () => {
   await press('Play');
+  const aboutTrackBefore = { isLoaded: true, timeControlStatus: 'paused' };
+  await settle(() => player().listener?.(aboutTrackBefore));
   await report({ playing: false, isBuffering: true });
   expect(screen.getByRole('button', { name: 'Pause' })).toBeTruthy();
   await report({ playing: false });
@@ -217,9 +219,11 @@ test('downloads outlast a restart, and are erased with the account', async () =>
   server.fateOf = () => 'unreachable';
   await restartDevice();
   renderScreen(<MusicScreen />);
+  await screen.findByRole('button', { name: 'Download Drift' });
   await press(/^Forge/);
   expect(player().uri).toBe('file:///Forge.m4a');
 
-  await settle(() => signOut({ erase: true }));
+  screen.unmount();
+  await signOut({ erase: true });
   expect(mockFiles.size).toBe(0);
 });

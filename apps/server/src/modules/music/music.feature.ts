@@ -3,12 +3,9 @@ import { Option } from 'commander';
 
 import type { Feature } from '../../feature';
 import { sendStoredFile } from '../../files/send';
-import type { NewTrack } from './music.library';
+import { addTrack, allTracks, removeTrack, type NewTrack } from './music.library';
 import type { TrackRow } from './music.queries';
 import { listTracks, openTrackLink } from './music.service';
-
-/** Only the commands need its parsers of sound and pictures. */
-const loadLibrary = (): Promise<typeof import('./music.library')> => import('./music.library');
 
 function describe({ id, title, genre, durationSec }: TrackRow): string {
   return `${id}  ${title} (${GENRE_NAMES[genre]}, ${durationSec} s)`;
@@ -33,7 +30,6 @@ export const music: Feature = {
       .option('--art <picture>', "instead of the file's own cover or the genre's")
       .action((file: string, options: NewTrack) =>
         withContext(async (context) => {
-          const { addTrack } = await loadLibrary();
           console.log(`Added ${describe(await addTrack(context, file, options))}`);
         }),
       );
@@ -42,7 +38,6 @@ export const music: Feature = {
       .description('list the tracks with their ids')
       .action(() =>
         withContext(async (context) => {
-          const { allTracks } = await loadLibrary();
           console.log((await allTracks(context)).map(describe).join('\n'));
         }),
       );
@@ -51,7 +46,6 @@ export const music: Feature = {
       .description('remove a track that was added')
       .action((id: string) =>
         withContext(async (context) => {
-          const { removeTrack } = await loadLibrary();
           console.log(`Removed ${describe(await removeTrack(context, id))}`);
         }),
       );
