@@ -11,7 +11,10 @@ const button = (page: Page, name: string) => page.getByRole('button', { name, ex
 
 test.beforeEach(({ server }) => clearBoards(server.context.db));
 
-test('a comment notifies the owner, shows live, and can be deleted', async ({ server, openApp }) => {
+test('a comment notifies the owner, shows live, and can be deleted', async ({
+  server,
+  openApp,
+}) => {
   const [owner, friend] = [await server.signUp(), await server.signUp()];
   const workout = await shareWorkout(owner);
   const home = await openApp(owner, '/', { permissions: ['notifications'] });

@@ -1,4 +1,3 @@
-import { meApi } from '@social-gym/domain/account';
 import type { ErrorBody } from '@social-gym/domain/api';
 import {
   MAX_WATCHED_TOPICS,
@@ -13,7 +12,7 @@ import type { z } from 'zod';
 
 import { serverUrl } from '@/services/server-url';
 
-import { call, withAccessToken } from './api';
+import { withAccessToken } from './api';
 import { ApiFailure, unanswered } from './api-failure';
 import { backoffMs } from './backoff';
 import { onReconnect } from './connection';
@@ -98,7 +97,7 @@ export function watchTopic(topic: string): () => void {
 }
 
 /** Keeps a socket open, reconnecting with backoff, until the returned function is called. */
-export function connectSocket(): () => void {
+export function connectSocket(refreshAccount: () => Promise<void>): () => void {
   let socket: WebSocket | null = null;
   let retry: ReturnType<typeof setTimeout> | undefined;
   let failures = 0;
@@ -136,8 +135,8 @@ export function connectSocket(): () => void {
   function connect(): void {
     clearTimeout(retry);
     retry = undefined;
-    // A failed handshake gives no reason, so a call goes first to renew an expired token.
-    const renewed = failures > 0 ? call(meApi.get) : Promise.resolve();
+    // A failed handshake gives no reason, so a call goes first: it renews a token, or finds a ban.
+    const renewed = failures > 0 ? refreshAccount() : Promise.resolve();
     renewed.then(() => withAccessToken(open)).catch(retryLater);
   }
 

@@ -97,7 +97,7 @@ export function startSyncing(): Stop {
     }),
     askWhileUnanswered(),
     whileSubscribed([
-      connectSocket,
+      () => connectSocket(refreshMe),
       startCheers,
       startUploads,
       startTemplates,

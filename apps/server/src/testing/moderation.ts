@@ -23,7 +23,11 @@ export async function shareWorkout(lifter: TestClient): Promise<ReactionTarget> 
 }
 
 /** Gives the total afterwards. */
-export async function cheer(lifter: TestClient, target: ReactionTarget, on = true): Promise<number> {
+export async function cheer(
+  lifter: TestClient,
+  target: ReactionTarget,
+  on = true,
+): Promise<number> {
   const params = paramsOfTarget(target);
   return (await lifter.call(on ? cheerApi.put : cheerApi.delete, { params })).count;
 }

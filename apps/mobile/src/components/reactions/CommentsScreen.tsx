@@ -1,5 +1,8 @@
-import { reactionTargetSchema, type ReactionTarget } from '@social-gym/domain/reactions';
-import type { Comment } from '@social-gym/domain/reactions';
+import {
+  reactionTargetSchema,
+  type Comment,
+  type ReactionTarget,
+} from '@social-gym/domain/reactions';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, type ReactElement } from 'react';

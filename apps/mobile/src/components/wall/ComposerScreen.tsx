@@ -6,6 +6,7 @@ import { Banner, Button, confirm, ListRow, RowGroup, Screen, toast } from '@/com
 import type { PickedMedia } from '@/services/media-picker';
 import { fileToSend, posterOf } from '@/services/media-preparation';
 import { useMe } from '@/store/me';
+import { pushService } from '@/sync/notifications';
 import { discardDraft, queuePost } from '@/sync/uploads';
 
 import { CaptionField, captionProblem } from './CaptionField';
@@ -26,6 +27,7 @@ async function post(media: PickedMedia, caption: string): Promise<void> {
   const posterUri = mediaType === 'video' ? await posterOf(media.uri) : null;
   await queuePost({ mediaType, fileUri, posterUri, caption, tag });
   if (replacedDraftId) await discardDraft(replacedDraftId);
+  void pushService.register();
 }
 
 async function changeMedia(): Promise<void> {

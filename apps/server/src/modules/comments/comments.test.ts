@@ -111,7 +111,9 @@ test('a block hides comments both ways, and closes the blocker’s workouts', as
   await owner.call(socialApi.block, { params: { userId: author.id } });
   const params = paramsOfTarget(target);
   expect(await author.refusal(commentApi.list, { params })).toMatchObject({ status: 404 });
-  expect(await author.refusal(commentApi.put, request(target, 'Hi'))).toMatchObject({ status: 404 });
+  expect(await author.refusal(commentApi.put, request(target, 'Hi'))).toMatchObject({
+    status: 404,
+  });
 });
 
 test('a report hides a comment from the reporter, and a hide from all but its author', async () => {

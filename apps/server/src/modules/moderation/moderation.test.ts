@@ -30,7 +30,10 @@ const newPost = async (details?) =>
 const fields = ({ type, id }) => ({ targetType: type, targetId: id });
 const sees = async (viewer, { id }) => (await viewer.fetch(wallApi.get, { params: { id } })).ok;
 const refusedDecision = (target, decision, id = nanoid()) =>
-  moderator.refusal(moderationApi.decide, { params: { id }, body: { ...fields(target), decision } });
+  moderator.refusal(moderationApi.decide, {
+    params: { id },
+    body: { ...fields(target), decision },
+  });
 const ranks = async () => (await boardFor(moderator)).items.map((row) => [row.rank, row.userId]);
 
 describe('reports', () => {
@@ -61,11 +64,16 @@ describe('reports', () => {
     const post = await newPost();
     const own = { type: 'comment', id: (await comment(author, post)).id };
     const statusFor = async (lifter, target) =>
-      (await lifter.refusal(reportApi.post, { body: { ...fields(target), reason: 'Spam' } })).status;
-    for (const target of [post, own, user(author)]) expect(await statusFor(author, target)).toBe(400);
+      (await lifter.refusal(reportApi.post, { body: { ...fields(target), reason: 'Spam' } }))
+        .status;
+    for (const target of [post, own, user(author)])
+      expect(await statusFor(author, target)).toBe(400);
 
     await author.call(meApi.patch, { body: { privacy: 'followers' } });
-    const missing = ['post', 'comment', 'template', 'user', 'lift'].map((type) => ({ type, id: 'x' }));
+    const missing = ['post', 'comment', 'template', 'user', 'lift'].map((type) => ({
+      type,
+      id: 'x',
+    }));
     for (const target of [post, own, ...missing]) expect(await statusFor(other, target)).toBe(404);
     expect(await openCases(moderator)).toEqual([]);
   });
@@ -76,7 +84,10 @@ describe('the queue', () => {
     const request = { params: { id: nanoid() } };
     const body = { ...fields(user(other)), decision: 'ban' };
     for (const endpoint of Object.values(moderationApi)) {
-      const refusal = await author.refusal(endpoint, { ...request, ...(endpoint.body && { body }) });
+      const refusal = await author.refusal(endpoint, {
+        ...request,
+        ...(endpoint.body && { body }),
+      });
       expect(refusal).toMatchObject({ status: 403, code: 'moderators_only' });
     }
   });
@@ -102,7 +113,9 @@ describe('the queue', () => {
     await author.call(meApi.patch, { body: { privacy: 'followers' } });
 
     const [{ preview }] = await openCases(moderator);
-    expect([await statusOf(preview.imageUrl), await statusOf(preview.videoUrl)]).toEqual([200, 200]);
+    expect([await statusOf(preview.imageUrl), await statusOf(preview.videoUrl)]).toEqual([
+      200, 200,
+    ]);
   });
 
   test('keeps a case whose content was deleted, and drops one whose lifter was', async () => {
@@ -202,7 +215,11 @@ describe('lifts', () => {
     await logWorkout(author, { 'bench-press': '433x1' });
     const [held] = await openCases(moderator);
     const lift = { type: 'lift', id: held.targetId } as const;
-    expect(held).toMatchObject({ held: true, reportCount: 0, decisions: ['approve', 'strike', 'ban'] });
+    expect(held).toMatchObject({
+      held: true,
+      reportCount: 0,
+      decisions: ['approve', 'strike', 'ban'],
+    });
     expect(await refusedDecision(lift, 'dismiss')).toMatchObject({ status: 409 });
 
     const approval = await decide(moderator, lift, 'approve');
