@@ -52,6 +52,7 @@ describe('search', () => {
     ['deadlfit', 'deadlift'],
     ['pullups', 'pull-up'],
     ['inc db press', 'incline-dumbbell-bench-press'],
+    ['incline db', 'incline-dumbbell-bench-press'],
     ['lat pull', 'lat-pulldown'],
     ['dumbell curls', 'dumbbell-curl'],
     ['dumbbell flies', 'dumbbell-fly'],

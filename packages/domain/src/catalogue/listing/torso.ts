@@ -14,7 +14,7 @@ Larsen Press
 Pin Press|Pin Bench Press`,
     dumbbell: `
 Dumbbell Bench Press|Flat Dumbbell Bench Press|Dumbbell Chest Press|Dumbbell Bankdrücken|Dumbbell Développé couché|Dumbbell Press de banca|Dumbbell Supino
-Incline Dumbbell Bench Press|Incline Dumbbell Press|Incline Dumbbell Chest Press
+Incline Dumbbell Bench Press|Incline Dumbbell Press|Incline Dumbbell Chest Press|Incline Dumbbell
 Decline Dumbbell Bench Press|Decline Dumbbell Press
 Dumbbell Fly|Chest Fly|Flat Dumbbell Fly
 Incline Dumbbell Fly|Incline Chest Fly
