@@ -3,7 +3,9 @@ import { parseRestSec } from '@social-gym/domain/weight';
 import type { ReactElement } from 'react';
 
 import { formatClock } from '@/components/common/dates';
-import { Field, Segmented, Text } from '@/components/ui';
+import { attempt } from '@/components/common/attempt';
+import { Banner, Field, Segmented, Text } from '@/components/ui';
+import { needsAlarmConsent, openAlarmSettings } from '@/services/exact-alarms';
 import { rememberRest, rememberStep, rememberUnit } from '@/store/exercise-settings';
 
 import { useChange } from '../editor/editor';
@@ -42,6 +44,13 @@ export function SettingsSheet({ entryId, guide, onClose }: SettingsSheetProps): 
           change((draft) => changeEntry(draft, entryId, () => ({ restSec: seconds })));
         }}
       />
+      {needsAlarmConsent() && (
+        <Banner
+          icon="alarm-outline"
+          message="A locked phone ends your rest on time only if Social Gym may set alarms."
+          action={{ label: 'Allow alarms', onPress: () => attempt(openAlarmSettings) }}
+        />
+      )}
       <Field label="Unit">
         <Segmented
           label="Unit"
