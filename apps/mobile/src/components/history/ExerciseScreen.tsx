@@ -1,5 +1,4 @@
 import { exerciseTraitLabel } from '@social-gym/domain/exercise';
-import { doneSetsOf } from '@social-gym/domain/workout';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
@@ -13,26 +12,16 @@ import { useHistory } from '@/sync/history';
 
 import { CardList } from './CardList';
 import { DatedRow } from './DatedRow';
-import { setsLine, type ExerciseSession } from './exercise-trends';
+import { sessionsOf, setsLine, type ExerciseSession } from './exercise-trends';
 import { ExerciseFigures } from './ExerciseFigures';
-import { recordsBrokenIn } from './session-facts';
 import { useIsArriving } from './useIsArriving';
 
 /** Oldest first. Undefined until the sets are read. */
 function useExerciseSessions(exerciseId: string): ExerciseSession[] | undefined {
   const history = useHistory();
   const records = useRecords();
-  return useOwnWorkouts(history.filter((summary) => hasExercise(summary, exerciseId)))
-    ?.map(({ id, localDate, exercises }) => ({
-      workoutId: id,
-      date: localDate,
-      sets: doneSetsOf(exercises, exerciseId),
-      records: recordsBrokenIn(records, id).flatMap((record) =>
-        record.exerciseId === exerciseId ? record.kind : [],
-      ),
-    }))
-    .filter(({ sets }) => sets.length > 0)
-    .reverse();
+  const workouts = useOwnWorkouts(history.filter((summary) => hasExercise(summary, exerciseId)));
+  return workouts && sessionsOf(exerciseId, workouts, records);
 }
 
 export function ExerciseScreen(): ReactElement {

@@ -1,9 +1,17 @@
 import type { Gauge } from '@social-gym/domain/progression';
-import { e1rmTenths, setsVolumeKg, type RecordKind } from '@social-gym/domain/record';
+import {
+  e1rmTenths,
+  setsVolumeKg,
+  type RecordHistory,
+  type RecordKind,
+} from '@social-gym/domain/record';
 import { formatSets, fromKg, toKg } from '@social-gym/domain/weight';
-import { isWorkingSet, type WorkoutSet } from '@social-gym/domain/workout';
+import { doneSetsOf, isWorkingSet, type WorkoutSet } from '@social-gym/domain/workout';
 
 import type { TrendPoint } from '@/components/charts/trend';
+import type { OwnWorkout } from '@/sync/history';
+
+import { recordsBrokenIn } from './session-facts';
 
 /** One workout's part in an exercise's history. */
 export interface ExerciseSession {
@@ -19,6 +27,25 @@ export interface Trend {
   unit: string;
   better: 'higher' | 'lower';
   points: TrendPoint[];
+}
+
+/** Oldest first, from workouts given newest first. */
+export function sessionsOf(
+  exerciseId: string,
+  workouts: OwnWorkout[],
+  records: RecordHistory,
+): ExerciseSession[] {
+  return workouts
+    .map(({ id, localDate, exercises }) => ({
+      workoutId: id,
+      date: localDate,
+      sets: doneSetsOf(exercises, exerciseId),
+      records: recordsBrokenIn(records, id).flatMap((record) =>
+        record.exerciseId === exerciseId ? record.kind : [],
+      ),
+    }))
+    .filter(({ sets }) => sets.length > 0)
+    .reverse();
 }
 
 /** The working sets, or the warm-ups of a session that had nothing else. */
