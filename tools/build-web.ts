@@ -27,6 +27,16 @@ function pictureCache(
   };
 }
 
+/** The first screen needs none of what lazy screens share. plugins/lazy-import.js fetches it. */
+async function deferSharedScript(): Promise<void> {
+  const file = join(dist, 'index.html');
+  const page = await readFile(file, 'utf8');
+  const [tag, url] = /<script src="([^"]*\/__common-[^"]*)"[^>]*><\/script>/.exec(page) ?? [];
+  if (!tag) throw new Error('Expo’s shared script is not on the page.');
+  const note = `<meta name="shared-script" content="${url}" />`;
+  await writeFile(file, page.replace(tag, '').replace('</head>', `${note}</head>`));
+}
+
 async function writeServiceWorker(): Promise<void> {
   const { warnings } = await generateSW({
     swDest: join(dist, 'sw.js'),
@@ -72,6 +82,7 @@ async function writeCompressedCopies(file: string): Promise<void> {
 
 // A browser talks to the server that served it, whatever address the phones were given.
 expo(['export', '--platform', 'web', '--output-dir', dist], { EXPO_PUBLIC_API_URL: '' });
+await deferSharedScript();
 await writeServiceWorker();
 
 if (process.env.QUICK_BUILD !== '1') {

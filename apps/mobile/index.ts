@@ -1,3 +1,4 @@
 import 'expo-router/entry';
 
+import './plugins/first-screen';
 import './plugins/offline-shell';

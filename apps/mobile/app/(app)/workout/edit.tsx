@@ -1,4 +1,4 @@
 import { gated } from '@/components/shell/gated';
-import { lazyEditor } from '@/components/workout/lazy-editor';
+import { EditWorkoutScreen } from '@/components/workout/EditWorkoutScreen';
 
-export default gated('member', lazyEditor('EditWorkoutScreen'));
+export default gated('member', EditWorkoutScreen);

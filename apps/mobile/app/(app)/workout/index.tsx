@@ -1,4 +1,4 @@
 import { gated } from '@/components/shell/gated';
-import { lazyEditor } from '@/components/workout/lazy-editor';
+import { ActiveWorkoutScreen } from '@/components/workout/ActiveWorkoutScreen';
 
-export default gated('member', lazyEditor('ActiveWorkoutScreen'));
+export default gated('member', ActiveWorkoutScreen);

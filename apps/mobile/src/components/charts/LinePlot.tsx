@@ -10,7 +10,7 @@ import { typography, useColors } from '@/theme';
 
 import { spanDays, type TrendPoint } from './trend';
 
-// The only module that imports d3. Load it lazily, or it joins the first screen's script.
+// The only module that imports d3. Load it lazily, or it joins the script that all screens share.
 
 interface LinePlotProps {
   /** Oldest first, and at least one. */

@@ -1,0 +1,2 @@
+// A phone has one script that holds every screen.
+export {};

@@ -1,2 +1,0 @@
-export { ActiveWorkoutScreen } from './ActiveWorkoutScreen';
-export { EditWorkoutScreen } from './EditWorkoutScreen';
