@@ -1,4 +1,4 @@
-import { readdirSync, readFileSync } from 'node:fs';
+import { readdirSync, readFileSync, rmSync } from 'node:fs';
 import { basename, join } from 'node:path';
 import { fileURLToPath } from 'node:url';
 
@@ -14,13 +14,16 @@ const workers = readdirSync(source, { recursive: true, encoding: 'utf8' }).filte
   file.endsWith('.worker.ts'),
 );
 
+const outdir = join(root, 'apps/server/dist');
+rmSync(outdir, { recursive: true, force: true });
+
 // The domain package is bundled in, so the packed server needs nothing from the workspace.
 await build({
   entryPoints: ['cli.ts', ...workers].map((file) => ({
     in: join(source, file),
     out: basename(file, '.ts'),
   })),
-  outdir: join(root, 'apps/server/dist'),
+  outdir,
   outExtension: { '.js': '.mjs' },
   bundle: true,
   platform: 'node',

@@ -11,25 +11,22 @@ import type { Context } from './context';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
 import { explainError, MAX_JSON_BYTES } from './middlewares/explain-error';
+import { readJsonBodies } from './middlewares/json-body';
 import { protect } from './middlewares/protections';
 import { serveSockets } from './realtime/socket-route';
 import { version } from './version';
 
-/** Scripts often send the JSON content type on every call, with a body or without. */
-function allowEmptyJson(app: FastifyInstance): void {
-  const parseJson = app.getDefaultJsonParser('error', 'error');
-  app.addContentTypeParser<string>(
-    'application/json',
-    { parseAs: 'string' },
-    (request, text, done) => (text === '' ? done(null, undefined) : parseJson(request, text, done)),
-  );
-}
+/** Enough for a 100 MB video on a slow line. */
+const MAX_REQUEST_MS = 60 * 60 * 1000;
 
 /** Builds the server without listening, so tests can call it directly. */
 export async function buildApp(context: Context): Promise<FastifyInstance> {
   const app = Fastify({
     loggerInstance: context.log as FastifyBaseLogger,
     bodyLimit: MAX_JSON_BYTES,
+    requestTimeout: MAX_REQUEST_MS,
+    // A request that arrives during a shutdown is still answered.
+    return503OnClosing: false,
     trustProxy: (_address, hop) => hop < context.settings.TRUSTED_PROXIES,
     frameworkErrors: (error, request, reply) => app.errorHandler(error, request, reply),
   }) as FastifyInstance;
@@ -40,7 +37,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     const { status, body } = explainError(error, request.log);
     return reply.code(status).type('application/json').send(body);
   });
-  allowEmptyJson(app);
+  readJsonBodies(app);
 
   await protect(app, context.settings);
   await app.register(multipart);

@@ -52,30 +52,36 @@ function openFiles(settings: Settings): FileStore {
   });
 }
 
-export async function openContext(
-  settings: Settings,
-  features: Feature[],
-  now: () => Date = () => new Date(),
-): Promise<Context> {
+/** The database and the files as they stand, before any migration. */
+export type Stores = Pick<Context, 'settings' | 'log' | 'database' | 'files'>;
+
+export async function openStores(settings: Settings): Promise<Stores> {
   const log = createLog(settings.LOG_LEVEL);
   const database = await openDatabase({
     url: settings.DATABASE_URL,
     directory: join(settings.DATA_DIR, 'database'),
     onError: (err) => log.error({ err }, 'Database connection failed'),
   });
+  return { settings, log, database, files: openFiles(settings) };
+}
+
+export async function openContext(
+  settings: Settings,
+  features: Feature[],
+  now: () => Date = () => new Date(),
+): Promise<Context> {
+  const stores = await openStores(settings);
+  const { database, log } = stores;
   try {
     await migrate(database.knex);
     return {
-      settings,
-      database,
+      ...stores,
       db: database.knex,
       now,
       signer: await loadSigner(database.knex),
-      files: openFiles(settings),
       jobs: createJobQueue(database, (err, job) => log.error({ err, job }, 'Job failed')),
       sockets: new Sockets(),
       features,
-      log,
     };
   } catch (error) {
     await database.close();

@@ -12,13 +12,29 @@ export interface RunningServer {
 /** How long a slow upload or download may hold up a shutdown. */
 const SHUTDOWN_GRACE_MS = 10_000;
 
+function explainListenFailure(error: NodeJS.ErrnoException, host: string, port: number): Error {
+  const reasons: Record<string, string> = {
+    EADDRINUSE: `Port ${port} is in use. Stop what is using it, or set PORT to another.`,
+    EACCES: `This user may not listen on port ${port}. Set PORT to 1024 or above.`,
+    EADDRNOTAVAIL: `${host} is not an address of this computer. Set HOST to one that is.`,
+  };
+  const reason = reasons[error.code ?? ''] ?? `Could not listen on HOST ${host}: ${error.message}`;
+  return new Error(reason, { cause: error });
+}
+
 export async function startServer(context: Context): Promise<RunningServer> {
   const { HOST: host, PORT: port, PUBLIC_URL: publicUrl } = context.settings;
   const app = await buildApp(context);
   const stop = async (): Promise<void> => {
-    const cutOff = setTimeout(() => app.server.closeAllConnections(), SHUTDOWN_GRACE_MS);
+    const cutOff = setTimeout(() => {
+      app.server.closeAllConnections();
+      app.websocketServer.clients.forEach((socket) => socket.terminate());
+    }, SHUTDOWN_GRACE_MS);
+    // A connection that falls idle after its last reply would otherwise wait for the cut-off.
+    const reaper = setInterval(() => app.server.closeIdleConnections(), 100);
     await Promise.all([app.close(), context.jobs.stop()]);
     clearTimeout(cutOff);
+    clearInterval(reaper);
     await context.database.close();
   };
 
@@ -28,7 +44,9 @@ export async function startServer(context: Context): Promise<RunningServer> {
         .flatMap((feature) => feature.jobs ?? [])
         .map((job) => ({ ...job, run: () => job.run(context) })),
     );
-    await app.listen({ host, port });
+    await app.listen({ host, port }).catch((error: Error) => {
+      throw explainListenFailure(error, host, port);
+    });
   } catch (error) {
     await stop();
     throw error;

@@ -2,29 +2,40 @@ import { resolve } from 'node:path';
 
 import { z } from 'zod';
 
+function wholeNumber(max: number): z.ZodCoercedNumber {
+  const rule = `must be a whole number, 0–${max}`;
+  return z.coerce.number(rule).int(rule).min(0, rule).max(max, rule);
+}
+
+function address(...schemes: string[]): z.ZodURL {
+  return z.url({
+    protocol: new RegExp(`^(${schemes.join('|')})$`),
+    error: `must be an address that starts with ${schemes.join(':// or ')}://`,
+  });
+}
+
 const settingsSchema = z
   .object({
-    PORT: z.coerce.number().int().min(0).max(65_535).default(3000),
+    PORT: wholeNumber(65_535).default(3000),
     HOST: z.string().default('127.0.0.1'),
     DATA_DIR: z
       .string()
       .default('./data')
       .transform((path) => resolve(path)),
-    DATABASE_URL: z.url({ protocol: /^postgres(ql)?$/ }).optional(),
-    PUBLIC_URL: z
-      .url({ protocol: /^https?$/ })
+    DATABASE_URL: address('postgres', 'postgresql').optional(),
+    PUBLIC_URL: address('http', 'https')
       .transform((url) => new URL(url).origin)
       .optional(),
-    SMTP_URL: z.url({ protocol: /^smtps?$/ }).optional(),
+    SMTP_URL: address('smtp', 'smtps').optional(),
     MAIL_FROM: z.string().optional(),
     CONTACT: z.string().optional(),
     RATE_LIMITS: z.enum(['on', 'off']).default('on'),
-    TRUSTED_PROXIES: z.coerce.number().int().min(0).max(10).default(0),
+    TRUSTED_PROXIES: wholeNumber(10).default(0),
     LOG_LEVEL: z.enum(['silent', 'error', 'warn', 'info', 'debug']).default('warn'),
     APPLE_APP_ID: z.string().optional(),
     ANDROID_PACKAGE: z.string().optional(),
     ANDROID_CERT_SHA256: z.string().optional(),
-    S3_URL: z.url({ protocol: /^https?$/ }).optional(),
+    S3_URL: address('http', 'https').optional(),
     S3_REGION: z.string().default('us-east-1'),
     S3_ACCESS_KEY_ID: z.string().optional(),
     S3_SECRET_ACCESS_KEY: z.string().optional(),

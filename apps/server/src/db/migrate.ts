@@ -3,7 +3,7 @@ import type { Knex } from 'knex';
 import { migrations as releasedMigrations } from './migrations';
 import { execute, query, queryOne, raw, sql, type Db } from './sql';
 
-interface Migration {
+export interface Migration {
   name: string;
   sql: string;
 }
@@ -31,7 +31,7 @@ export async function migrate(
   });
 }
 
-async function appliedNames(db: Db): Promise<string[]> {
+export async function appliedNames(db: Db): Promise<string[]> {
   const table = await queryOne(db, sql`select where to_regclass('knex_migrations') is not null`);
   if (!table) return [];
   const rows = await query<{ name: string }>(db, sql`select name from knex_migrations order by id`);

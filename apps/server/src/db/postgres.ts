@@ -3,6 +3,9 @@ import pg from 'pg';
 import { createPool, type Database, type ErrorHandler } from './connection';
 import { listenStatement, Subscriptions } from './subscriptions';
 
+/** Each running server keeps one connection under this name. */
+export const LISTENER_NAME = 'social-gym listener';
+
 const POOL_SIZE = 20;
 const RECONNECT_MS = 1000;
 
@@ -13,10 +16,12 @@ export async function openPostgres(url: string, onError: ErrorHandler): Promise<
     keepAlive: true,
     keepAliveInitialDelayMillis: 30_000,
   };
+  // A failure to open is thrown, and need not be logged as well.
+  let isOpen = false;
   const knex = createPool({
     connection: () => Promise.resolve(connection),
     size: POOL_SIZE,
-    onError,
+    onError: (error) => isOpen && onError(error),
   });
   const listener = createListener(connection, onError);
 
@@ -26,9 +31,13 @@ export async function openPostgres(url: string, onError: ErrorHandler): Promise<
 
   try {
     await knex.raw('select 1');
+    isOpen = true;
   } catch (error) {
     await close();
-    throw error;
+    const { message, code } = error as NodeJS.ErrnoException;
+    throw new Error(`Could not open the database at DATABASE_URL: ${message || code}`, {
+      cause: error,
+    });
   }
   // PostgreSQL runs its own autovacuum and checkpoints.
   return { knex, kind: 'postgres', listen: listener.listen, maintain: async () => {}, close };
@@ -45,7 +54,7 @@ function createListener(
   let closed = false;
 
   async function connect(): Promise<pg.Client> {
-    const client = new pg.Client({ ...connection, application_name: 'social-gym listener' });
+    const client = new pg.Client({ ...connection, application_name: LISTENER_NAME });
     client.on('error', onError);
     client.once('end', () => {
       if (closed) return;

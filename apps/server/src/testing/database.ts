@@ -32,20 +32,31 @@ const templateName = `social_gym_template_${createHash('sha256')
 export async function createTestDatabase(
   serverUrl = process.env.TEST_DATABASE_URL,
 ): Promise<TestDatabase> {
+  return createDatabase(serverUrl, true);
+}
+
+async function createDatabase(
+  serverUrl: string | undefined,
+  isMigrated: boolean,
+): Promise<TestDatabase> {
   const DATA_DIR = await mkdtemp(join(tmpdir(), 'social-gym-test-'));
   function removeFiles(): Promise<void> {
     return rm(DATA_DIR, { recursive: true, force: true, maxRetries: 3 });
   }
 
   if (!serverUrl) {
-    cpSync(await embeddedTemplate(), join(DATA_DIR, 'database'), { recursive: true });
+    if (isMigrated) {
+      cpSync(await embeddedTemplate(), join(DATA_DIR, 'database'), { recursive: true });
+    }
     return { settings: { DATA_DIR }, drop: removeFiles };
   }
 
   const name = `social_gym_test_${randomBytes(8).toString('hex')}`;
   await administer(serverUrl, async (client) => {
-    await ensurePostgresTemplate(client, serverUrl);
-    await client.query(`create database ${name} template ${templateName}`);
+    if (isMigrated) await ensurePostgresTemplate(client, serverUrl);
+    await client.query(
+      `create database ${name} template ${isMigrated ? templateName : 'template0'}`,
+    );
   });
   return {
     settings: { DATA_DIR, DATABASE_URL: urlOf(serverUrl, name) },
@@ -56,6 +67,13 @@ export async function createTestDatabase(
       await removeFiles();
     },
   };
+}
+
+/** A place for a database that has not been migrated yet. */
+export async function createEmptyDatabase(
+  serverUrl = process.env.TEST_DATABASE_URL,
+): Promise<TestDatabase> {
+  return createDatabase(serverUrl, false);
 }
 
 /** A test database that is already open, for tests that need no server around it. */

@@ -15,6 +15,15 @@ import { TestClient } from './client';
 export const TEST_PASSWORD = 'chalk-and-iron';
 const cheapHash = bcrypt.hashSync(TEST_PASSWORD, 4);
 
+export const TEST_PROFILE = {
+  displayName: 'Test lifter',
+  birthDate: '1998-06-15',
+  gender: 'male',
+  bodyweightKg: 82,
+  unit: 'kg',
+  timeZone: 'UTC',
+} as const;
+
 export interface LifterOptions extends Partial<ProfileInput> {
   privacy?: Privacy;
   role?: 'moderator';
@@ -38,16 +47,7 @@ export async function signUp(
   const client = new TestClient(url, () => signAccessToken(context, sessionId));
 
   await client.call(meApi.putProfile, {
-    body: {
-      displayName: 'Test lifter',
-      birthDate: '1998-06-15',
-      gender: 'male',
-      bodyweightKg: 82,
-      unit: 'kg',
-      timeZone: 'UTC',
-      ...profile,
-      handle,
-    },
+    body: { ...TEST_PROFILE, ...profile, handle },
   });
   if (privacy) await client.call(meApi.patch, { body: { privacy } });
   if (role) await execute(context.db, sql`update users set role = ${role} where id = ${id}`);

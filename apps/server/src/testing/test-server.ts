@@ -4,7 +4,7 @@ import { openContext, type Context } from '../context';
 import { features } from '../modules';
 import { startServer, type RunningServer } from '../server';
 import { TestClient } from './client';
-import { createTestDatabase } from './database';
+import { createTestDatabase, type TestDatabase } from './database';
 import { signUp, type LifterOptions, type TestLifter } from './lifters';
 
 /** Runs with real time, from wherever it was last moved to. */
@@ -37,6 +37,8 @@ export interface TestServerOptions {
   env?: Record<string, string>;
   /** Whether scheduled jobs run by themselves. Otherwise a test runs them with `runJob`. */
   jobs?: boolean;
+  /** In place of a fresh one. It too is dropped when the server stops. */
+  database?: TestDatabase;
 }
 
 async function startWithoutJobs(context: Context): Promise<RunningServer> {
@@ -54,8 +56,8 @@ async function startWithoutJobs(context: Context): Promise<RunningServer> {
 }
 
 /** The real server on a fresh database: embedded, or in the PostgreSQL of `TEST_DATABASE_URL`. */
-export async function startTestServer({ env, jobs }: TestServerOptions = {}): Promise<TestServer> {
-  const database = await createTestDatabase();
+export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
+  const { env, jobs, database = await createTestDatabase() } = options;
   const clock = new TestClock();
   const settings = readSettings({ PORT: '0', RATE_LIMITS: 'off', ...database.settings, ...env });
   const context = await openContext(settings, features, clock.now);
