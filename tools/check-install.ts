@@ -19,7 +19,8 @@ function npm(cwd: string, ...args: string[]): string {
 }
 
 const sources: Record<string, (folder: string) => string> = {
-  pack: (folder) => join(folder, npm(root, 'pack', '--silent', '--pack-destination', folder).trim()),
+  pack: (folder) =>
+    join(folder, npm(root, 'pack', '--silent', '--pack-destination', folder).trim()),
   git: () => `git+${pathToFileURL(root).href}`,
 };
 

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { basename, join } from 'node:path';
 
 import fastifyStatic from '@fastify/static';
@@ -11,8 +12,10 @@ const SCREEN_PATH = /^\/(?!api(\/|\?|$))[^.?]*(\?|$)/;
 
 /** Serves the browser build. Any path that could be a screen gets the app's one page. */
 export async function serveWebApp(app: FastifyInstance): Promise<void> {
+  const root = join(serverRoot, '../mobile/dist');
   await app.register(fastifyStatic, {
-    root: join(serverRoot, '../mobile/dist'),
+    root,
+    suppressWarning: true,
     preCompressed: true,
     cacheControl: false,
     setHeaders(response, path) {
@@ -23,7 +26,8 @@ export async function serveWebApp(app: FastifyInstance): Promise<void> {
 
   app.setNotFoundHandler((request, reply) => {
     if (request.method === 'GET' && SCREEN_PATH.test(request.url)) {
-      return reply.sendFile('index.html');
+      if (existsSync(join(root, 'index.html'))) return reply.sendFile('index.html');
+      return reply.code(404).send('The browser app is not built. Start the server with npm start.');
     }
     const missing = new ApiError(404, 'not_found', 'There is nothing at this address.');
     return reply.code(missing.status).send(missing.body);

@@ -12,6 +12,7 @@ export class TestSocket {
   private lastRef = 0;
 
   private constructor(readonly socket: WebSocket) {
+    socket.setMaxListeners(0);
     socket.on('message', (data) => this.frames.push(JSON.parse(data.toString()) as Frame));
     this.closed = new Promise((resolve) => socket.on('close', resolve));
   }

@@ -76,9 +76,8 @@ export async function* readArchive(file: string): AsyncGenerator<Entry> {
   const source = createReadStream(file);
   const parser = new Parser({ strict: true });
   const hash = createHash('sha256');
-  let latest: ReadEntry | undefined;
-  // The parser leaves an entry that was cut short open for ever.
-  parser.on('entry', (entry: ReadEntry) => (latest = entry)).on('error', () => latest?.end());
+  // It goes on reporting faults after the first has ended the loop below.
+  parser.on('error', () => {});
   const entries = on(parser, 'entry', { close: ['end'] }) as AsyncIterable<[ReadEntry]>;
   source.on('error', (error) => parser.emit('error', error)).pipe(parser);
 
