@@ -16,7 +16,7 @@ const control = process.env.TEST_PG_CTL;
 const pgCtl = (...args) => promisify(execFile)(control, args);
 
 test.runIf(control).each(['fast', 'immediate'])(
-  'through a %s stop of PostgreSQL, calls get 503 and then the server recovers by itself',
+  'while PostgreSQL is stopped (%s), calls get 503 and then the server recovers by itself',
   async (mode) => {
     const server = await serve(await newInstance('PostgreSQL'));
     const lifter = await register(server.url);

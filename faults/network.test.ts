@@ -3,6 +3,7 @@ import { EventEmitter, once } from 'node:events';
 import { authApi } from '@social-gym/domain/account';
 import { workoutApi } from '@social-gym/domain/history';
 import { mediaApi } from '@social-gym/domain/media';
+import { messageApi } from '@social-gym/domain/message';
 import { cheerApi, commentApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
 import { wallApi } from '@social-gym/domain/wall';
@@ -65,6 +66,10 @@ describe.each(DATABASES)('%s', (kind) => {
     const form = formOf({ file: await samplePhoto() });
     await twice(mediaApi.upload, { query: { id: 'the-upload' }, form });
     await twice(wallApi.put, { params: { id: 'the-post' }, body: { mediaId: 'the-upload' } });
+    await twice(messageApi.send, {
+      params: { id: 'the-message' },
+      body: { recipientId: friend.id, text: 'Hello' },
+    });
     const tokens = await twice(authApi.refresh, { body: lifter.tokens });
 
     expect((await friend.call(socialApi.feed, { query: {} })).items).toMatchObject([
@@ -76,6 +81,7 @@ describe.each(DATABASES)('%s', (kind) => {
     expect((await friend.call(wallApi.list, { query: {} })).items).toMatchObject([
       { id: 'the-post' },
     ]);
+    expect(await friend.call(messageApi.unread)).toEqual({ count: 1 });
     await lifter.call(authApi.refresh, { body: tokens });
   });
 

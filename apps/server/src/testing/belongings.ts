@@ -1,8 +1,10 @@
 import { exerciseApi } from '@social-gym/domain/history';
 import { mediaApi } from '@social-gym/domain/media';
+import { messageApi } from '@social-gym/domain/message';
 import { reportApi } from '@social-gym/domain/moderation';
 import { cheerApi, commentApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
+import { templateApi } from '@social-gym/domain/template';
 import { importApi } from '@social-gym/domain/transfer';
 
 import type { TestLifter } from './lifters';
@@ -18,6 +20,8 @@ export const PRIVATE_TEXTS = {
   note: 'A note with "quotes", a \\ and\na second line 🏋️',
   unsharedWorkout: 'Unshared session',
   importedFile: 'old-log.csv',
+  template: 'Private program',
+  message: 'Words for a friend',
 };
 
 /** What the owner shows to those who may see the account. */
@@ -26,6 +30,7 @@ export const SHARED_TEXTS = {
   exercise: 'Stone to shoulder',
   caption: 'Caption of the owner',
   comment: 'Comment of a friend',
+  publicTemplate: 'Public program',
 };
 
 export const OWNED_IDS = {
@@ -36,12 +41,18 @@ export const OWNED_IDS = {
   avatar: 'avatar-photo',
   post: 'first-post',
   comment: 'first-comment',
+  template: 'private-template',
+  publicTemplate: 'public-template',
+  message: 'first-message',
 };
+
+export const SAMPLE_CSV =
+  'Date,Exercise Name,Weight (kg),Reps\n2024-03-04 18:00:00,Deadlift,140,3\n';
 
 export interface Belongings {
   owner: TestLifter;
   friend: TestLifter;
-  /** The ids of the owner and of all that the owner has. */
+  /** The ids of both, and of all that the owner has. */
   ids: string[];
 }
 
@@ -66,8 +77,7 @@ async function addTraining(owner: TestLifter): Promise<string> {
     { id: OWNED_IDS.unsharedWorkout, name: PRIVATE_TEXTS.unsharedWorkout },
   );
   const form = new FormData();
-  const csv = 'Date,Exercise Name,Weight,Reps\n2024-03-04 18:00:00,Deadlift,140,3\n';
-  form.append('file', new Blob([csv]), PRIVATE_TEXTS.importedFile);
+  form.append('file', new Blob([SAMPLE_CSV]), PRIVATE_TEXTS.importedFile);
   await owner.call(importApi.post, { query: { unit: 'kg' }, form });
   return (await owner.call(importApi.list, { query: {} })).items[0]!.id;
 }
@@ -87,6 +97,22 @@ async function addPost(owner: TestLifter, friend: TestLifter): Promise<void> {
   await friend.call(reportApi.post, { body: { ...target, reason: 'Off topic' } });
 }
 
+async function addTemplates(owner: TestLifter, friend: TestLifter): Promise<void> {
+  const items = [{ exerciseId: 'squat', sets: 3, reps: 5, restSec: 180 }];
+  await owner.call(templateApi.put, {
+    params: { id: OWNED_IDS.template },
+    body: { name: PRIVATE_TEXTS.template, items },
+  });
+  await owner.call(templateApi.put, {
+    params: { id: OWNED_IDS.publicTemplate },
+    body: { name: SHARED_TEXTS.publicTemplate, items, public: true },
+  });
+  await owner.call(messageApi.send, {
+    params: { id: OWNED_IDS.message },
+    body: { recipientId: friend.id, text: PRIVATE_TEXTS.message, templateId: OWNED_IDS.template },
+  });
+}
+
 /** A public lifter who has one of everything, and a mutual follower. */
 export async function addBelongings(server: TestServer): Promise<Belongings> {
   const owner = await server.signUp({
@@ -98,5 +124,6 @@ export async function addBelongings(server: TestServer): Promise<Belongings> {
   await befriend(owner, friend);
   const importId = await addTraining(owner);
   await addPost(owner, friend);
-  return { owner, friend, ids: [owner.id, importId, ...Object.values(OWNED_IDS)] };
+  await addTemplates(owner, friend);
+  return { owner, friend, ids: [owner.id, friend.id, importId, ...Object.values(OWNED_IDS)] };
 }

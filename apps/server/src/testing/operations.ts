@@ -1,6 +1,8 @@
 import type { Endpoint } from '@social-gym/domain/api';
 
+import { SAMPLE_CSV } from './belongings';
 import type { TestClient } from './client';
+import { formOf } from './posts';
 
 interface Schema {
   type?: string | string[];
@@ -15,6 +17,7 @@ interface Schema {
 }
 
 interface Described {
+  description?: string;
   'x-access': Endpoint['access'];
   parameters?: { in: 'path' | 'query'; name: string; required?: boolean; schema: Schema }[];
   requestBody?: { content: Record<string, { schema: Schema }> };
@@ -52,7 +55,8 @@ export async function operationsAt(url: string): Promise<Operation[]> {
       if (!described) return [];
       const ownPath = path.replace(/^\/api/, '').replace(/\{(\w+)\}/g, ':$1');
       const [access, request] = [described['x-access'], requestSchemaOf(described)];
-      return { method, path: ownPath, summary: `${method} ${ownPath}`, access, request };
+      const upload = described.description?.includes('multipart') ? ['file'] : undefined;
+      return { method, path: ownPath, summary: `${method} ${ownPath}`, access, request, upload };
     }),
   );
 }
@@ -82,7 +86,7 @@ function valueOf(schema: Schema, path: string, choices: Choices): unknown {
   if (type === 'object') {
     // An optional id is filled in, since it is a way to name what belongs to another.
     const fields = Object.entries(schema.properties ?? {}).filter(
-      ([key]) => schema.required?.includes(key) || /Id$|^tag$/.test(key),
+      ([key]) => schema.required?.includes(key) || /Id$|^tag$|^password$/.test(key),
     );
     return Object.fromEntries(
       fields.map(([key, field]) => [key, valueOf(field, path ? `${path}.${key}` : key, choices)]),
@@ -97,8 +101,9 @@ function valueOf(schema: Schema, path: string, choices: Choices): unknown {
 }
 
 /** A request that the route's schema accepts. */
-export function exampleOf({ request }: Operation, choices: Choices): Request {
-  return valueOf(request, '', choices) as Request;
+export function exampleOf({ request, upload }: Operation, choices: Choices): Request {
+  const form = upload && formOf({ file: SAMPLE_CSV });
+  return { ...(valueOf(request, '', choices) as Request), form };
 }
 
 /** The path to every field of a request, the optional ones too. */
