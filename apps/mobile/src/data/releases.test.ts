@@ -49,6 +49,8 @@ if (freezeTo) {
       await AsyncStorage.multiGet(await AsyncStorage.getAllKeys()),
     );
     writeFileSync(freezeTo, `${JSON.stringify({ vault: await vault.read(), storage }, null, 2)}\n`);
+    // The sign-out after each test stops the timers of a running app only.
+    await startApp();
   });
 }
 
