@@ -22,7 +22,8 @@ test.each(DATABASES)(
     for (let n = 0; n < 4; n += 1) phones.push(new Phone(await register(server.url)));
 
     for (let kill = 0; kill < KILLS; kill += 1) {
-      expect(await phones[kill % phones.length].write(server.url)).toBeNull();
+      const firstWrites = await Promise.all(phones.map((phone) => phone.write(server.url)));
+      expect(firstWrites).toEqual(phones.map(() => null));
       const failures = phones.map((phone) => phone.writeUntilFailure(server.url));
       // Each kill falls at another point of the writes under way.
       await sleep(kill * 4);

@@ -7,6 +7,8 @@ import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import { fileURLToPath, pathToFileURL } from 'node:url';
 
+import { GENRES, musicApi } from '@social-gym/domain/music';
+
 import { postMedia, statusOf } from '../apps/server/src/testing/posts';
 import { register, startServerProcess } from '../apps/server/src/testing/server-process';
 
@@ -39,6 +41,11 @@ async function expectServed(url: string, files: string[]): Promise<void> {
 
   const lifter = await register(url);
   assert.equal(await statusOf((await postMedia(lifter)).thumbUrl), 200);
+  const { items: tracks } = await lifter.call(musicApi.list, { query: {} });
+  assert.deepEqual(new Set(tracks.map(({ genre }) => genre)), new Set(GENRES));
+  for (const link of tracks.flatMap(({ audioUrl, artUrl }) => [audioUrl, artUrl])) {
+    assert.equal(await statusOf(link), 200, link);
+  }
 }
 
 async function check(source: (folder: string) => string, folder: string): Promise<number> {

@@ -1,3 +1,4 @@
+import { spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { request } from 'node:http';
 import { createServer, type AddressInfo } from 'node:net';
@@ -9,6 +10,7 @@ import { wallApi } from '@social-gym/domain/wall';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { openDatabase } from './db/database';
+import { serverRoot } from './paths';
 import { TestClient } from './testing/client';
 import { createEmptyDatabase, createTestDatabase } from './testing/database';
 import { TEST_PASSWORD } from './testing/lifters';
@@ -103,6 +105,20 @@ test.each(['SIGINT', 'SIGTERM'] as const)('%s lets a save finish, then exits', a
   expect(response.resume().statusCode).toBe(200);
   expect(await exited).toBe(0);
   expect(server.output).toBe(`Social Gym is running at ${server.url}\n`);
+});
+
+test('a server that npm started stops with the shell that npm ran it in', async () => {
+  const shell = spawn(`"${process.execPath}" dist/cli.mjs serve && echo`, {
+    shell: true,
+    cwd: serverRoot,
+    env: { ...(await instance()), PORT: '0', npm_lifecycle_event: 'start' },
+  });
+  const [url] = String(await once(shell.stdout, 'data')).match(/http\S+/);
+  expect(await statusOf(`${url}/api/health`)).toBe(204);
+  shell.kill();
+  // The server holds the shell's output open for as long as it lives.
+  await once(shell, 'close');
+  await expect(fetch(`${url}/api/health`)).rejects.toThrow();
 });
 
 test('what stops a start is said plainly, and never with a setting’s value', async () => {

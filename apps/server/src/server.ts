@@ -57,10 +57,21 @@ export async function startServer(context: Context): Promise<RunningServer> {
   return { url: publicUrl ?? `http://${name}:${(app.server.address() as AddressInfo).port}`, stop };
 }
 
+function toldToEnd(): Promise<unknown> {
+  return new Promise((resolve) => {
+    process.on('SIGINT', resolve).on('SIGTERM', resolve);
+    // npm passes SIGTERM only to its shell, which may die of it and leave this process behind.
+    if (!process.env.npm_lifecycle_event) return;
+    const parent = process.ppid;
+    setInterval(() => process.ppid !== parent && resolve(undefined), 250).unref();
+  });
+}
+
 /** Serves until the process is told to end. */
 export async function serveUntilStopped(context: Context): Promise<void> {
   const server = await startServer(context);
+  const ending = toldToEnd();
   console.log(`Social Gym is running at ${server.url}`);
-  await new Promise((resolve) => process.on('SIGINT', resolve).on('SIGTERM', resolve));
+  await ending;
   await server.stop();
 }

@@ -56,7 +56,7 @@ it.runIf(process.env.TEST_DATABASE_URL)('rides out an outage of PostgreSQL', asy
       })
       .catch((error) => error),
     await query(knex, one).catch((error) => error),
-    await openDatabase(options).catch((error) => error),
+    await openDatabase(options).catch((error) => error.cause),
   );
   expect(failures.map(isUnavailable)).toEqual([true, true, true, true]);
 
