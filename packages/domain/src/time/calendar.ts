@@ -1,4 +1,3 @@
-import { TZDate } from '@date-fns/tz/date';
 import { z } from 'zod';
 
 export const MINUTE_MS = 60_000;
@@ -21,11 +20,30 @@ export const timeZoneSchema = z
   .regex(/^[A-Za-z][\w+/-]{0,63}$/, { error: ZONE_RULE, abort: true })
   .refine(isTimeZone, ZONE_RULE);
 
+/** Making a formatter costs far more than using one. */
+const dateFormats = new Map<string, Intl.DateTimeFormat>();
+
+/** Not `TZDate`: it asks Intl for offsets in a way that Hermes supports only with polyfills. */
+function utcNoonIn(timeZone: string, moment: Date): number {
+  const format =
+    dateFormats.get(timeZone) ??
+    new Intl.DateTimeFormat('en-US', {
+      timeZone,
+      year: 'numeric',
+      month: '2-digit',
+      day: '2-digit',
+    });
+  dateFormats.set(timeZone, format);
+  const [month = NaN, day = NaN, year = NaN] = format.format(moment).split('/').map(Number);
+  return Date.UTC(year, month - 1, day, 12);
+}
+
 /** The calendar date (`2026-02-03`) at an instant, in a zone or else on this device. */
 export function localDateOf(instant: Date | string | number, timeZone?: string): string {
   const moment = new Date(instant);
-  const local = timeZone ? new TZDate(moment, timeZone) : moment;
-  const utcNoon = Date.UTC(local.getFullYear(), local.getMonth(), local.getDate(), 12);
+  const utcNoon = timeZone
+    ? utcNoonIn(timeZone, moment)
+    : Date.UTC(moment.getFullYear(), moment.getMonth(), moment.getDate(), 12);
   return new Date(utcNoon).toISOString().slice(0, 10);
 }
 
