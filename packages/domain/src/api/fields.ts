@@ -12,7 +12,7 @@ export function codePoints(text: string): number {
 }
 
 // PostgreSQL stores neither NUL nor half of a surrogate pair.
-const UNSTORABLE = /[\0\p{Surrogate}]/u;
+const UNSTORABLE = /[\0\uD800-\uDFFF]/u;
 
 /** Text typed by a lifter: trimmed, and measured in code points so that an emoji counts once. */
 export function textSchema(label: string, max: number, min = 0): z.ZodString {
@@ -41,11 +41,20 @@ export function wholeRangeSchema(label: string, min: number, max: number, unit =
 
 const isInOurEra = (text: string): boolean => text >= '1900' && text < '3000';
 
+/** ISO 8601 lets the seconds and the offset's colon go, as Java and `strftime` write it. */
+function inFullForm(time: string): string {
+  return time
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/(:\d\d(?:\.\d+)?[+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 /** An ISO 8601 time with `Z` or an offset, normalised to UTC so that times compare as text. */
 export function instantSchema(label: string): z.ZodType<string, string> {
   const rule = `${label} must be an ISO 8601 time, such as 2026-02-03T18:00:00Z.`;
-  return z.iso
-    .datetime({ offset: true, error: rule, abort: true })
+  return z
+    .string(rule)
+    .overwrite(inFullForm)
+    .check(z.iso.datetime({ offset: true, error: rule, abort: true }))
     .refine(isInOurEra, { error: `${label} must be between the years 1900 and 2999.`, abort: true })
     .overwrite((text) => new Date(text).toISOString());
 }
