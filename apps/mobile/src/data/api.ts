@@ -16,14 +16,21 @@ export function callAs(next: Caller | null): void {
   caller = next;
 }
 
+function signedOut(): ApiFailure {
+  return new ApiFailure(0, { code: 'signed_out', message: 'Sign in to continue.' });
+}
+
 /** Runs work that needs the access token itself, such as a socket or a native download. */
 export async function withAccessToken<Result>(
   attempt: (accessToken: string) => Promise<Result>,
 ): Promise<Result> {
   const current = caller;
-  if (!current) throw new ApiFailure(0, { code: 'signed_out', message: 'Sign in to continue.' });
+  if (!current) throw signedOut();
   try {
-    return await current.credentials.authorize(attempt);
+    const result = await current.credentials.authorize(attempt);
+    // A late answer would be cached and stored for whoever has signed in since.
+    if (current !== caller) throw signedOut();
+    return result;
   } catch (error) {
     const isDenied =
       error instanceof ApiFailure && (error.code === 'unauthenticated' || error.status === 403);

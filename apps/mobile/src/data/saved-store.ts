@@ -39,7 +39,10 @@ export function createSavedStore<State extends object>(
   const store = create<State>(read);
   let lastSave = Promise.resolve();
 
-  reloads.push(() => store.setState(read(), true));
+  reloads.push(() => {
+    lastSave = Promise.resolve();
+    store.setState(read(), true);
+  });
   store.subscribe((state) => {
     if (!storage) return;
     lastSave = storage.set(key, state);

@@ -18,13 +18,14 @@ export const useIsPulling = create<boolean>(() => false);
 let lastPull: Promise<unknown> = Promise.resolve();
 
 async function pull(storage: UserStorage): Promise<void> {
+  let hasNews = false;
   while (storage.isOpen) {
     const progress = usePullProgress.getState();
     const changes = await call(changesApi.get, { query: { since: progress.version } });
     if (!storage.isOpen) return;
     // Exercises first, since a workout's volume and bests depend on their equipment.
     await Promise.all([confirmExercises(changes.exercises), confirmWeighIns(changes.bodyweights)]);
-    const hasNews = await confirmWorkouts(storage, changes.workouts, changes.deletedWorkoutIds);
+    if (await confirmWorkouts(storage, changes.workouts, changes.deletedWorkoutIds)) hasNews = true;
     if (!storage.isOpen) return;
     // Last, so that a kill before this line only repeats the page.
     const isComplete = progress.isComplete || !changes.hasMore;

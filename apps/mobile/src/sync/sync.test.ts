@@ -1,10 +1,11 @@
 import { authApi, meApi } from '@social-gym/domain/account';
-import { workoutApi } from '@social-gym/domain/history';
+import { changesApi, workoutApi } from '@social-gym/domain/history';
 import { workoutInputSchema } from '@social-gym/domain/workout';
 import fc from 'fast-check';
 
 import { call } from '@/data/api';
 import { isOffline, useConnection } from '@/data/connection';
+import { queryClient } from '@/data/query-client';
 import { keyValue } from '@/services/key-value';
 import { signIn, signOut, useSession } from '@/store/session';
 import { lastTimeOf } from '@/store/training';
@@ -133,6 +134,24 @@ describe('the outbox', () => {
 });
 
 describe('two devices', () => {
+  test('news on any page of a pull makes ranks and wraps stale', async () => {
+    const server = await newDevice();
+    const workout = editElsewhere(server, workoutOf({ squat: '100x5' }), 'Imported');
+    server.on(changesApi.get, ({ query: { since } }) => ({
+      workouts: since === 0 ? [workout] : [],
+      deletedWorkoutIds: [],
+      exercises: [],
+      bodyweights: [],
+      version: 1,
+      hasMore: since === 0,
+    }));
+    const ranks = { queryKey: ['ranks'], queryFn: () => 1, meta: { followsHistory: true } };
+    await queryClient.fetchQuery(ranks);
+    await syncNow();
+    await new Promise(setImmediate);
+    expect(queryClient.getQueryState(['ranks']).isInvalidated).toBe(true);
+  });
+
   test('after a lost reply, the other device’s edit or delete stands', async () => {
     const server = await newDevice();
     const [edited, deleted] = [workoutOf({ squat: '100x5' }), workoutOf({ squat: '90x5' })];
