@@ -17,6 +17,8 @@ export interface HistoryWrite {
   /** With no exercises, the workout is deleted. */
   workout: LoggedWorkout;
   previous?: StoredWorkout;
+  /** The revision that the device had. It ignores an answer that is not above it. */
+  startedFrom?: number;
   fingerprint?: string;
   importId?: string;
 }
@@ -46,7 +48,7 @@ export async function writeHistory(
   const exerciseOf = (id: string): Exercise => known.get(id)!;
   const equipmentOf = (id: string): Equipment => exerciseOf(id).equipment;
 
-  const measured = writes.map(({ workout, previous, fingerprint, importId }) => ({
+  const measured = writes.map(({ workout, previous, startedFrom, fingerprint, importId }) => ({
     ...workout,
     bests: workoutBests(workout.exercises, equipmentOf),
     volumeKg: workoutVolumeKg(workout.exercises, equipmentOf),
@@ -54,7 +56,7 @@ export async function writeHistory(
     appliedWrites: (previous?.appliedWrites ?? [])
       .concat(fingerprint ?? [])
       .slice(-REMEMBERED_WRITES),
-    revision: (previous?.revision ?? 0) + 1,
+    revision: (startedFrom ?? previous?.revision ?? 0) + 1,
     importId: importId ?? null,
     deleted: workout.exercises.length === 0,
   }));

@@ -9,6 +9,7 @@ export type StoredWorkout = WorkoutRow & { appliedWrites: string[] };
 export interface WorkoutToStore extends LoggedWorkout {
   customExerciseIds: string[];
   volumeKg: number;
+  revision: number;
   appliedWrites: string[];
   importId: string | null;
   deleted: boolean;
@@ -47,12 +48,12 @@ export function upsertWorkouts(
         revision, applied_writes, version, deleted)
       select w.id, lifter.id, "startedAt", "finishedAt", "localDate", name, note, "templateId",
         exercises, "customExerciseIds", "volumeKg", shared,
-        case when shared then ${now}::timestamptz end, "importId", 1, "appliedWrites",
+        case when shared then ${now}::timestamptz end, "importId", revision, "appliedWrites",
         history_version + 1 - row_number() over (order by "finishedAt" desc), deleted
       from lifter, jsonb_to_recordset(${json(workouts)}) w (id text, "startedAt" timestamptz,
         "finishedAt" timestamptz, "localDate" date, name text, note text, "templateId" text,
         exercises jsonb, "customExerciseIds" text[], "volumeKg" float8, shared boolean,
-        "importId" text, "appliedWrites" text[], deleted boolean)
+        "importId" text, revision integer, "appliedWrites" text[], deleted boolean)
       on conflict (id) do update set
         started_at = excluded.started_at, finished_at = excluded.finished_at,
         local_date = excluded.local_date, name = excluded.name, note = excluded.note,
@@ -60,7 +61,7 @@ export function upsertWorkouts(
         custom_exercise_ids = excluded.custom_exercise_ids, volume_kg = excluded.volume_kg,
         shared = excluded.shared,
         first_shared_at = coalesce(workouts.first_shared_at, excluded.first_shared_at),
-        revision = workouts.revision + 1, applied_writes = excluded.applied_writes,
+        revision = excluded.revision, applied_writes = excluded.applied_writes,
         version = excluded.version, deleted = excluded.deleted
       where workouts.user_id = excluded.user_id`),
   );

@@ -37,8 +37,9 @@ async function lockAndFind(
   return stored;
 }
 
+/** A device is ahead only after a backup was restored, and then it has the later copy. */
 function requireRevision(stored: StoredWorkout | undefined, revision: number | undefined): void {
-  if (!stored || revision === undefined || revision === stored.revision) return;
+  if (!stored || revision === undefined || revision >= stored.revision) return;
   throw new ApiError(409, 'stale_revision', 'This workout was changed on another device.');
 }
 
@@ -92,7 +93,7 @@ export async function saveWorkout(
     }
     requireRevision(previous, input.revision);
     const [written] = await writeHistory(context, trx, viewer.id, [
-      { workout, previous, fingerprint },
+      { workout, previous, fingerprint, startedFrom: input.revision },
     ]);
     return written!;
   });

@@ -110,6 +110,19 @@ describe('replays and conflicts', () => {
     ).toBe('workout_deleted');
   });
 
+  test('a device that is ahead, as after a restore, can still edit what it has', async () => {
+    const lifter = await server.signUp();
+    const { id } = await logWorkout(lifter, { squat: '100x5' }, { revision: 0 });
+    const edited = await logWorkout(lifter, { squat: '105x5' }, { id, revision: 3 });
+    const missing = await logWorkout(lifter, { squat: '110x5' }, { revision: 2 });
+
+    const { workouts } = await lifter.call(changesApi.get, { query: {} });
+    expect(workouts.map((each) => [each.id, each.revision])).toEqual([
+      [edited.id, 4],
+      [missing.id, 3],
+    ]);
+  });
+
   test('the same new workout sent five times at once is saved once', async () => {
     const lifter = await server.signUp();
     const write = {
