@@ -49,6 +49,17 @@ describe('importing', () => {
     });
   });
 
+  test.each([
+    ['Tr%C3%A4ning%20log.csv', 'Träning log.csv'],
+    ['100% effort.csv', '100% effort.csv'],
+  ])('a file sent as %s is listed as %s', async (sent, fileName) => {
+    const lifter = await server.signUp();
+    const form = new FormData();
+    form.append('file', new Blob([first]), sent);
+    await lifter.call(importApi.post, { form, query: {} });
+    expect((await lifter.call(importApi.list, { query: {} })).items).toMatchObject([{ fileName }]);
+  });
+
   test('a repeat or an overlap adds only what is new, in any zone', async () => {
     const lifter = await server.signUp();
     await Promise.all([1, 2].map(() => lifter.call(importApi.post, upload(first))));

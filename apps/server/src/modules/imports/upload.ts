@@ -1,3 +1,5 @@
+import { unescape } from 'node:querystring';
+
 import {
   IMPORT_TOO_LARGE,
   matchesSchema,
@@ -46,5 +48,7 @@ export async function receiveUpload(request: FastifyRequest): Promise<Upload> {
     throw invalid('file', `The upload is damaged or was cut short. ${NO_FILE}`);
   }
   if (!file) throw invalid('file', NO_FILE);
-  return { ...file, fileName: file.fileName.replace(/\p{C}/gu, '').slice(0, 120), matches };
+  // React Native percent-encodes the name.
+  const fileName = unescape(file.fileName).slice(0, 120).replace(/\p{C}/gu, '');
+  return { ...file, fileName, matches };
 }

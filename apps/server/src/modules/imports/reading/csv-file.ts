@@ -1,7 +1,7 @@
 import { codePoints } from '@social-gym/domain/api';
 import { catalogueExercise } from '@social-gym/domain/catalogue';
 import { EQUIPMENT, MUSCLE_GROUPS } from '@social-gym/domain/exercise';
-import { DAY_MS, localDateOf } from '@social-gym/domain/time';
+import { DAY_MS, localDateOf, notAheadOf } from '@social-gym/domain/time';
 import { WORKOUT_LIMITS } from '@social-gym/domain/workout';
 
 import { readDates, readDuration } from './dates';
@@ -114,12 +114,11 @@ class CsvReading {
       this.notices.add('Workouts that were left running for over a day come in with no duration.');
       lengthMs = 0;
     }
-    const finishedAt = new Date(
-      Math.min(Date.parse(startedAt) + lengthMs, Math.max(+now, Date.parse(startedAt))),
-    ).toISOString();
+    // Today's date with no time is read as noon, which may not have come yet.
+    const start = Date.parse(notAheadOf(startedAt, now));
     return {
-      startedAt,
-      finishedAt,
+      startedAt: new Date(start).toISOString(),
+      finishedAt: new Date(Math.min(start + lengthMs, Math.max(+now, start))).toISOString(),
       localDate,
       name: this.fitted(row.cell('title'), 'name'),
       note: null,

@@ -195,6 +195,13 @@ describe('dates', () => {
     expect([file.workouts.length, file.skipped.map(({ line }) => line)]).toEqual([1, [2, 3, 4]]);
   });
 
+  test('today, with no time, is never later than now', async () => {
+    const now = '2027-01-01T07:00:00.000Z';
+    expect((await read(dated('2027-01-01'), { now: new Date(now) })).workouts).toMatchObject([
+      { startedAt: now, finishedAt: now, localDate: '2027-01-01' },
+    ]);
+  });
+
   test('durations run from seconds to days, and a forgotten one is not kept', async () => {
     expect(
       ['55s', '55min', '1 Std. 5 Min.', '234h 29m', '3300', '1:05:00'].map(readDuration),
