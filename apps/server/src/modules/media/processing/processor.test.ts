@@ -68,9 +68,13 @@ describe('photos', () => {
     }
   });
 
-  test('HEIC becomes JPEG', async () => {
+  test('HEIC becomes JPEG, and loses its EXIF', async () => {
+    expect((await sharp(sampleHeic()).metadata()).exif?.includes(SAMPLE_DEVICE)).toBe(true);
     const photo = await process(sampleHeic());
     expect(await sharp(photo.fullPath).metadata()).toMatchObject({ format: 'jpeg', width: 96 });
+    for (const path of [photo.fullPath, photo.thumbnailPath]) {
+      expect((await sharp(path).metadata()).exif).toBeUndefined();
+    }
     expect(await redCorner(photo.fullPath)).toBe('top left');
   });
 

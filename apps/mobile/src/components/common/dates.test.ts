@@ -1,0 +1,9 @@
+import { newDraft } from '@social-gym/domain/draft';
+
+import { formatDate, minutesOf } from './dates';
+
+test('Sunday 23:50 to Monday 00:20 lasts 30 minutes, and belongs to the Sunday', () => {
+  const [start, end] = [new Date(2026, 2, 8, 23, 50), new Date(2026, 2, 9, 0, 20)];
+  expect(minutesOf({ startedAt: start.toISOString(), finishedAt: end.toISOString() })).toBe(30);
+  expect(formatDate(newDraft('workout-1', +start).localDate, 'EEEE d')).toBe('Sunday 8');
+});
