@@ -78,6 +78,7 @@ test('a photo and a tagged video reach another lifter, who cheers live', async (
   await expectPicture(fan, 'New <b>rack</b>');
   await expectAccessible(fan);
   await showFeed(fan);
+  await expect(fan.getByText('New <b>rack</b>').filter({ visible: true })).toBeVisible();
 
   await compose(author, 'Paused reps', 'video/webm', await sampleVideo({ format: 'webm' }));
   await button(author, /^Tag a set/).click();
