@@ -4,11 +4,11 @@ import { readFileSync } from 'node:fs';
 
 import { searchExercises } from '@social-gym/domain/catalogue';
 import type { Workout } from '@social-gym/domain/history';
-import { bestSetPerRepCount, deriveRecords } from '@social-gym/domain/record';
+import { deriveRecords } from '@social-gym/domain/record';
 import { weekStreak } from '@social-gym/domain/streak';
 import { localDateOf } from '@social-gym/domain/time';
 
-import { sessionsOf, trendsOf } from '@/components/history/exercise-trends';
+import { repBestsOf, sessionsOf, trendsOf } from '@/components/history/exercise-trends';
 import { setUserStorage, UserStorage } from '@/data/user-storage';
 import { loadBackground } from '@/store/last-time';
 import { hasExercise, recordsOf } from '@/store/training';
@@ -27,10 +27,7 @@ async function exerciseFigures(exerciseId: string): Promise<void> {
   const ids = history.filter((summary) => hasExercise(summary, exerciseId)).map(({ id }) => id);
   const sessions = sessionsOf(exerciseId, await loadWorkouts(ids), recordsOf(history));
   trendsOf(sessions, { unit: 'kg', equipment: 'barbell' });
-  bestSetPerRepCount(
-    sessions.flatMap(({ sets }) => sets),
-    'barbell',
-  );
+  repBestsOf(sessions, 'barbell');
 }
 
 const paths: Record<string, (run: number) => unknown> = {

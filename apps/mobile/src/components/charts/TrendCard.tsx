@@ -68,7 +68,7 @@ export function TrendCard({ name, points: all, unit, better }: TrendCardProps): 
           )}
         </Row>
         <Text variant="caption" tone="muted" numberOfLines={1}>
-          {[dayLabel(shown.date), shown.detail].filter(Boolean).join(' · ')}
+          {[dayLabel(shown.date), shown.detail?.()].filter(Boolean).join(' · ')}
         </Text>
       </View>
       <View style={styles.plot}>

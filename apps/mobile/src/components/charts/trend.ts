@@ -4,8 +4,8 @@ export interface TrendPoint {
   date: string;
   value: number;
   isRecord?: boolean;
-  /** What lay behind the value, shown when the point is touched. */
-  detail?: string;
+  /** What lay behind the value. It is put into words only for the point that is shown. */
+  detail?: () => string;
 }
 
 export interface Range {

@@ -1,5 +1,4 @@
 import type { Gauge } from '@social-gym/domain/progression';
-import { bestSetPerRepCount } from '@social-gym/domain/record';
 import { formatNumber, formatReps, formatWeight } from '@social-gym/domain/weight';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
@@ -11,7 +10,7 @@ import { Card, Row, SectionHeading, Segmented, StatTile, Text } from '@/componen
 import { useRefusal } from '@/store/me';
 import { spacing } from '@/theme';
 
-import { trendsOf, type ExerciseSession } from './exercise-trends';
+import { repBestsOf, trendsOf, type ExerciseSession } from './exercise-trends';
 
 interface FiguresProps {
   /** Oldest first, and at least one. */
@@ -46,8 +45,7 @@ export function ExerciseFigures({
   const { unit, equipment } = gauge;
   const isSubscriber = useRefusal('subscriber') === null;
   const [isUnfolded, setUnfolded] = useState(false);
-  const sets = sessions.flatMap(({ date, sets }) => sets.map((set) => ({ ...set, date })));
-  const bests = bestSetPerRepCount(sets, equipment);
+  const bests = repBestsOf(sessions, equipment);
   const isAssisted = equipment === 'assisted';
   const loaded = bests.filter(({ weightKg }) => isAssisted || weightKg > 0);
   const weights = loaded.map(({ weightKg }) => weightKg);

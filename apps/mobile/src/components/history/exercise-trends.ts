@@ -1,5 +1,7 @@
+import type { Equipment } from '@social-gym/domain/exercise';
 import type { Gauge } from '@social-gym/domain/progression';
 import {
+  bestSetPerRepCount,
   e1rmTenths,
   setsVolumeKg,
   type RecordHistory,
@@ -53,6 +55,20 @@ export function setsLine(sets: WorkoutSet[], { unit, equipment }: Gauge): string
   return formatSets(sets.some(isWorkingSet) ? sets.filter(isWorkingSet) : sets, unit, equipment);
 }
 
+/** The best set at each rep count, with the day on which it was first done. */
+export function repBestsOf(
+  sessions: ExerciseSession[],
+  equipment: Equipment,
+): (WorkoutSet & { date: string })[] {
+  return bestSetPerRepCount(
+    sessions.flatMap(({ sets }) => sets),
+    equipment,
+  ).map((best) => ({
+    ...best,
+    date: sessions.find(({ sets }) => sets.includes(best))!.date,
+  }));
+}
+
 interface Measure {
   name: string;
   /** Null leaves the session out. */
@@ -95,16 +111,27 @@ function measuresFor({ unit, equipment }: Gauge): Measure[] {
   return [e1rm, topWeight, volume, ...reps];
 }
 
+function pointsOf(
+  sessions: ExerciseSession[],
+  { of, record }: Measure,
+  gauge: Gauge,
+): TrendPoint[] {
+  return sessions.flatMap(({ date, sets, records }) => {
+    const value = of(sets);
+    const isRecord = record !== undefined && records.includes(record);
+    return value === null ? [] : { date, value, isRecord, detail: () => setsLine(sets, gauge) };
+  });
+}
+
 /** The three most telling charts that have anything to show, from sessions given oldest first. */
 export function trendsOf(sessions: ExerciseSession[], gauge: Gauge): Trend[] {
-  const details = sessions.map(({ sets }) => setsLine(sets, gauge));
-  const trends = measuresFor(gauge).map(({ name, of, isReps, better, record }): Trend => {
-    const points = sessions.flatMap(({ date, sets, records }, index) => {
-      const value = of(sets);
-      const isRecord = records.some((kind) => kind === record);
-      return value === null ? [] : { date, value, isRecord, detail: details[index] };
-    });
-    return { name, unit: isReps ? 'reps' : gauge.unit, better: better ?? 'higher', points };
-  });
-  return trends.filter(({ points }) => points.length > 0).slice(0, 3);
+  return measuresFor(gauge)
+    .filter(({ of }) => sessions.some(({ sets }) => of(sets) !== null))
+    .slice(0, 3)
+    .map((measure) => ({
+      name: measure.name,
+      unit: measure.isReps ? 'reps' : gauge.unit,
+      better: measure.better ?? 'higher',
+      points: pointsOf(sessions, measure, gauge),
+    }));
 }
