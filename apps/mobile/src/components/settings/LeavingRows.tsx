@@ -5,6 +5,7 @@ import { plural } from '@/components/common/plural';
 import { confirm, ListRow, RowGroup } from '@/components/ui';
 import { useActiveWorkout } from '@/store/active-workout';
 import { signOut } from '@/store/session';
+import { useDrafts } from '@/sync/drafts';
 import { useOutbox } from '@/sync/outbox';
 
 import { DeleteAccountSheet } from './DeleteAccountSheet';
@@ -15,7 +16,7 @@ export function useUnsentCount(): number {
 
 export function LeavingRows(): ReactElement {
   const [isDeleting, setIsDeleting] = useState(false);
-  const unsent = useUnsentCount();
+  const unsent = useUnsentCount() + useDrafts(({ drafts }) => drafts.length);
   const isMidWorkout = useActiveWorkout(({ draft }) => draft !== null);
 
   async function leave(): Promise<void> {
