@@ -64,6 +64,7 @@ export function useApiList<E extends Endpoint>(
       read<ResponseOf<E>>(endpoint, { params, query: { ...query, ...(cursor && { cursor }) } }),
     initialPageParam: '',
     getNextPageParam: (page) => (page as Page<unknown>).nextCursor,
+    getPreviousPageParam: (page) => (page as { previousCursor?: string | null }).previousCursor,
     persister: keep ? (offlineCache.persisterFn as never) : undefined,
     ...options,
   });

@@ -75,6 +75,8 @@ const standingSchema = z.union([
 export type OwnStanding = z.output<typeof standingSchema>;
 
 const boardSchema = pageOf(rowSchema).extend({
+  /** With `around`, the page above this one. It may overlap this one when it reaches the top. */
+  previousCursor: z.string().nullable(),
   total: z.number(),
   me: standingSchema,
   distribution: z.object({ bars: z.array(z.number()), ownBar: z.number().nullable() }),

@@ -6,7 +6,7 @@ import { StyleSheet } from 'react-native';
 import { BodyweightSheet } from '@/components/bodyweight/BodyweightSheet';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { PagedList } from '@/components/common/PagedList';
-import { Button, Chip, Row, Screen, Stack, Text } from '@/components/ui';
+import { Chip, Row, Screen, Stack, Text } from '@/components/ui';
 import { useMe } from '@/store/me';
 import { spacing } from '@/theme';
 
@@ -24,7 +24,7 @@ export function LeaderboardScreen(): ReactElement {
   const me = useMe();
   const list = useRef<FlashListRef<BoardRow>>(null);
   const [choice, setChoice] = useBoardChoice();
-  const { query, rows, isAroundMe, jumpToMe, backToTop } = useBoard(choice, list);
+  const { query, rows, isAroundMe, loadAbove, jumpToMe, backToTop } = useBoard(choice, list);
   const [isWeighing, setWeighing] = useState(false);
   const board = query.data?.pages[0];
 
@@ -40,9 +40,6 @@ export function LeaderboardScreen(): ReactElement {
       <BodyweightReminder />
       <BoardFilters choice={choice} onChange={setChoice} />
       {board && board.total > 0 && <BoardHero board={board} lift={choice.lift} />}
-      {isAroundMe && (
-        <Button variant="secondary" icon="arrow-up" label="Back to the top" onPress={backToTop} />
-      )}
       {rows.length > 0 && (
         <Row justify="space-between" align="flex-end" style={styles.columns}>
           <Text variant="labelSmall" tone="muted">
@@ -62,7 +59,7 @@ export function LeaderboardScreen(): ReactElement {
       scroll={false}
       padded={false}
       title="Leaderboard"
-      actions={<Chip icon="locate" label="My class" onPress={showOwnClass} />}
+      actions={isAroundMe ? <Chip icon="arrow-up" label="Top" aria-label="Back to the top" onPress={backToTop} /> : <Chip icon="locate" label="My class" onPress={showOwnClass} />}
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
       footer={
         board && (
@@ -83,6 +80,9 @@ export function LeaderboardScreen(): ReactElement {
         items={rows}
         keyExtractor={({ userId }) => userId}
         ListHeaderComponent={header}
+        onStartReached={loadAbove}
+        onStartReachedThreshold={0.5}
+        maintainVisibleContentPosition={{ disabled: !isAroundMe }}
         renderItem={({ item, index }) => (
           <BoardRowView row={item} isFirst={index === 0} isLast={index === rows.length - 1} />
         )}

@@ -6,7 +6,7 @@ import {
 } from '@social-gym/domain/leaderboard';
 import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
-import { useEffect, useState, type RefObject } from 'react';
+import { useEffect, useRef, useState, type RefObject } from 'react';
 
 import { itemsOf, refetch, useApiList, type PagedQuery } from '@/data/queries';
 import { useExerciseSettings } from '@/store/exercise-settings';
@@ -21,6 +21,7 @@ export interface BoardView {
   rows: BoardRow[];
   /** Whether the rows start somewhere above the lifter, and not at the top. */
   isAroundMe: boolean;
+  loadAbove(): void;
   jumpToMe(): void;
   backToTop(): void;
 }
@@ -60,12 +61,15 @@ export function useBoard(
   const rows = withoutRepeats(itemsOf(query));
   const ownIndex = rows.findIndex(({ userId }) => userId === me.id);
 
+  const hasLanded = useRef(false);
   useEffect(() => {
-    if (!isAroundMe || ownIndex < 0) return;
+    if (!isAroundMe) hasLanded.current = false;
+    if (!isAroundMe || ownIndex < 0 || hasLanded.current) return;
     // The list must lay the new rows out before it can find one.
-    const frame = requestAnimationFrame(
-      () => void list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.5 }),
-    );
+    const frame = requestAnimationFrame(async () => {
+      await list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.5 });
+      hasLanded.current = true;
+    });
     return () => cancelAnimationFrame(frame);
   }, [isAroundMe, ownIndex, list]);
 
@@ -73,6 +77,11 @@ export function useBoard(
     query,
     rows,
     isAroundMe,
+    loadAbove() {
+      if (hasLanded.current && query.hasPreviousPage && !query.isFetching) {
+        void query.fetchPreviousPage();
+      }
+    },
     jumpToMe() {
       if (ownIndex >= 0) {
         void list.current?.scrollToIndex({ index: ownIndex, viewPosition: 0.5, animated });

@@ -18,7 +18,7 @@ import { z } from 'zod';
 
 import type { Context } from '../../context';
 import type { Db } from '../../db/sql';
-import { readCursor, toPage } from '../../http/cursor';
+import { readCursor, toPage, writeCursor } from '../../http/cursor';
 import type { Viewer } from '../../middlewares/authenticate';
 import { toLifterCard } from '../lifters/lifter-card';
 import {
@@ -59,6 +59,18 @@ function standingOf(
 async function startAround(db: Db, view: View, key: RowKey, limit: number): Promise<RowKey> {
   const rowsAbove = Math.floor(limit / 2);
   return (await findKeys(db, view, 'above', key, rowsAbove + 1))[rowsAbove] ?? TOP;
+}
+
+async function cursorAbove(
+  db: Db,
+  view: View,
+  start: RowKey,
+  limit: number,
+): Promise<string | null> {
+  if (start[0] === BEYOND_ANY_SCORE) return null;
+  const keys = await findKeys(db, view, 'above', start, limit);
+  // A cursor must hold an id, and beyond every score any id will do.
+  return writeCursor(keys[limit - 1] ?? [BEYOND_ANY_SCORE, view.viewerId]);
 }
 
 async function pageBelow(
@@ -110,14 +122,16 @@ export async function getBoard(
   const start =
     cursor ??
     (asked.around && entry ? await startAround(db, view, [entry.score, viewer.id], limit) : TOP);
-  const [tally, page] = await Promise.all([
+  const [tally, page, previousCursor] = await Promise.all([
     findTally(db, view),
     pageBelow(context, viewer, view, start, limit),
+    asked.around ? cursorAbove(db, view, start, limit) : null,
   ]);
 
   return {
     items: page.items.map(({ score, ...row }) => ({ rank: rankOf(tally, score), ...row })),
     nextCursor: page.nextCursor,
+    previousCursor,
     total: totalOf(tally),
     me: entry
       ? standingOf(entry, own.held, tally, { step, unit })

@@ -83,6 +83,15 @@ test('pages run through a long tie, and a page can be centred on the viewer', as
     const { items } = await boardFor(lifter, { limit: 5, around: 'me' });
     expect(items.map(({ userId }) => userId)).toEqual(ids.slice(from, from + 5));
   }
+
+  const last = lifters.find(({ id }) => id === ids.at(-1))!;
+  let page = await boardFor(last, { limit: 5, around: 'me' });
+  const climbed = page.items.map(({ userId }) => userId);
+  while (page.previousCursor) {
+    page = await boardFor(last, { limit: 5, around: 'me', cursor: page.previousCursor });
+    climbed.unshift(...page.items.map(({ userId }) => userId));
+  }
+  expect([...new Set(climbed)]).toEqual(ids);
 });
 
 test('a block leaves the row out without renumbering, and Following ranks the circle', async () => {
