@@ -73,6 +73,11 @@ test('the pinned row jumps to a deep rank, and shows the next day how it moved',
   await ownRowOf(page).click();
   await expect(page.getByRole('link', { name: /^Rank 61, .*\(you\)/ })).toBeInViewport();
   await expect(page.getByRole('link', { name: /^Rank 60, / })).toBeInViewport();
+  await page.mouse.move(200, 400);
+  await expect(async () => {
+    await page.mouse.wheel(0, -800);
+    await expect(page.getByRole('link', { name: /^Rank 1, / })).toBeInViewport({ timeout: 500 });
+  }).toPass();
 
   await logWorkout(viewer, { 'bench-press': '44.5x5' });
   await page.clock.setSystemTime(Date.now() + DAY_MS);

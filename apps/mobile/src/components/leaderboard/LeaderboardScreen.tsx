@@ -43,7 +43,7 @@ export function LeaderboardScreen(): ReactElement {
       {rows.length > 0 && (
         <Row justify="space-between" align="flex-end" style={styles.columns}>
           <Text variant="labelSmall" tone="muted">
-            Best of the last 90 days, self-reported
+            Last 90 days, self-reported
           </Text>
           <Text variant="labelSmall" tone="muted" style={styles.unit}>
             Est. 1RM, {me.unit}
@@ -59,7 +59,13 @@ export function LeaderboardScreen(): ReactElement {
       scroll={false}
       padded={false}
       title="Leaderboard"
-      actions={isAroundMe ? <Chip icon="arrow-up" label="Top" aria-label="Back to the top" onPress={backToTop} /> : <Chip icon="locate" label="My class" onPress={showOwnClass} />}
+      actions={
+        isAroundMe ? (
+          <Chip icon="arrow-up" label="Top" aria-label="Back to the top" onPress={backToTop} />
+        ) : (
+          <Chip icon="locate" label="My class" onPress={showOwnClass} />
+        )
+      }
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
       footer={
         board && (
