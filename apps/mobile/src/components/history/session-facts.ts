@@ -7,7 +7,10 @@ import { plural } from '@/components/common/plural';
 import type { WorkoutSummary } from '@/sync/history';
 
 /** Its name, or else the first two muscle groups that it trained: "Chest and triceps". */
-export function sessionTitle(summary: { name: string | null; bests: { exerciseId: string }[] }, lookUp: (id: string) => Exercise): string {
+export function sessionTitle(
+  summary: { name: string | null; bests: { exerciseId: string }[] },
+  lookUp: (id: string) => Exercise,
+): string {
   if (summary.name) return summary.name;
   const groups = new Set(summary.bests.map(({ exerciseId }) => lookUp(exerciseId).muscleGroup));
   groups.delete('other');

@@ -94,6 +94,10 @@ function WrapCards({ wrap, banner }: { wrap: Wrap; banner: ReactElement }): Reac
 
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1, overflow: 'hidden' },
-  preview: { borderRadius: radii.hero, overflow: 'hidden', boxShadow: `0 0 0 1px ${colors.border}` },
+  preview: {
+    borderRadius: radii.hero,
+    overflow: 'hidden',
+    boxShadow: `0 0 0 1px ${colors.border}`,
+  },
   offScreen: { position: 'absolute', top: 0, left: -5000 },
 }));
