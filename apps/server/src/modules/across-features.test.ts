@@ -1,6 +1,7 @@
 import { workoutApi } from '@social-gym/domain/history';
 import { cheerApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
+import { wrapApi } from '@social-gym/domain/wrap';
 import { nanoid } from 'nanoid';
 import { beforeEach, expect, test } from 'vitest';
 
@@ -52,4 +53,42 @@ test('80 × 5 after 70 × 10 is no e1RM record, and leaves the rank as it was', 
   for (const { items } of [before, await boardFor(lifter)]) {
     expect(items.map(({ rank, e1rm }) => `${rank} ${e1rm}`)).toEqual(['1 93.3', '1 93.3']);
   }
+});
+
+test('deleting a workout that held a record takes back its rank, badge and place in wraps', async () => {
+  const [lifter, rival] = [await server.signUp(), await server.signUp()];
+  await train(rival, '2026-03-02T18:00:00Z', { 'bench-press': '85x5' });
+  await train(lifter, '2026-03-02T19:00:00Z', { 'bench-press': '80x5' });
+  const lifts = { 'bench-press': '100x5', squat: '100x50 100x50' };
+  const { id } = await train(lifter, '2026-03-04T19:00:00Z', lifts);
+  server.clock.set('2026-04-01T04:00:00Z');
+  await server.runJob('wraps');
+
+  async function standing() {
+    const { stats } = await rival.call(socialApi.profile, { params: { userId: lifter.id } });
+    const { items } = await lifter.call(wrapApi.list, { query: {} });
+    const wraps = await Promise.all(items.map((params) => lifter.call(wrapApi.get, { params })));
+    return {
+      e1rm: (await benchRecordOf(lifter)).value,
+      rank: (await boardFor(lifter)).me.rank,
+      badgesKg: stats.badgesKg,
+      wraps: wraps.map(
+        (each) => `${each.period} ${each.totalVolumeKg} kg, ${each.prIds.length} PR`,
+      ),
+    };
+  }
+
+  expect(await standing()).toEqual({
+    e1rm: 116.7,
+    rank: 1,
+    badgesKg: [10_000],
+    wraps: ['month 10900 kg, 1 PR', 'week 10900 kg, 1 PR'],
+  });
+  await lifter.call(workoutApi.delete, { params: { id }, query: {} });
+  expect(await standing()).toEqual({
+    e1rm: 93.3,
+    rank: 2,
+    badgesKg: [],
+    wraps: ['month 400 kg, 0 PR', 'week 400 kg, 0 PR'],
+  });
 });
