@@ -11,8 +11,10 @@ const STORY = { width: 1080, height: 1920 };
  */
 export function storyLayoutWidth(): number {
   const width = STORY.width / PixelRatio.get();
-  // A browser captures whole CSS pixels, and a multiple of 9 makes the height whole too.
-  return Platform.OS === 'web' ? Math.ceil(width / 9) * 9 : width;
+  if (Platform.OS !== 'web' || width % 9 === 0) return width;
+  // A browser captures whole CSS pixels, and a multiple of 9 makes the height whole too. Scaling
+  // down by a hair would blur as well, so a size that cannot be exact is doubled.
+  return Math.ceil((2 * width) / 9) * 9;
 }
 
 /** Draws a view of `storyLayoutWidth`, which may be off the screen, and gives the PNG's URI. */
