@@ -59,7 +59,7 @@ test('check 12: an expired subscription opens the Paywall, and history stays', a
   await expect(page.getByRole('button', { name: /restore/i })).toBeVisible();
   await expect(rowsOf(page)).toHaveCount(0);
   await page.goto('/history');
-  await expect(page.getByText('Bench day').first()).toBeVisible();
+  await expect(page.getByText('Bench day').filter({ visible: true }).first()).toBeVisible();
 });
 
 test('the pinned row jumps to a deep rank, and shows the next day how it moved', async ({

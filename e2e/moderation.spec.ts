@@ -87,7 +87,12 @@ test('a moderator plays a reported video and bans its author', async ({ server, 
   await button(queue, 'Ban lifter').click();
 
   await expect(queue.getByText('Nothing is waiting')).toBeVisible();
-  await expect(page.getByText(/banned/).first()).toBeVisible();
+  await expect(
+    page
+      .getByText(/banned/)
+      .filter({ visible: true })
+      .first(),
+  ).toBeVisible();
 });
 
 test('a held lift ranks once it is approved', async ({ server, openApp }) => {

@@ -61,7 +61,7 @@ test('check 7: Monday 03:00 brings a weekly wrap, which is shared as an image', 
   await expectAccessible(page);
   await row.click();
   const card = page.getByTestId('wrap-card');
-  await expect(card).toContainText('2,925kgTotal volume3Sessions3/7Days trained1PRs');
+  await expect(card).toContainText('2,925kgTotal volume3Sessions3/7Days trained1PR');
   await expect(card).toContainText('1Deadlift163.32Squat116.73Bench Press99.2');
   await expectAccessible(page);
 

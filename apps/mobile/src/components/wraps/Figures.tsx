@@ -18,7 +18,7 @@ export function Totals({ wrap }: { wrap: Wrap }): ReactElement {
   const stats = [
     { label: 'Sessions', value: formatNumber(wrap.sessions) },
     { label: 'Days trained', value: `${wrap.daysTrained}/${daysOf(wrap).length}` },
-    { label: 'PRs', value: formatNumber(wrap.prIds.length) },
+    { label: wrap.prIds.length === 1 ? 'PR' : 'PRs', value: formatNumber(wrap.prIds.length) },
   ];
   return (
     <Box style={styles.totals}>
