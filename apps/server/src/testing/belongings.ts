@@ -6,6 +6,7 @@ import { cheerApi, commentApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
 import { templateApi } from '@social-gym/domain/template';
 import { importApi } from '@social-gym/domain/transfer';
+import { wrapApi } from '@social-gym/domain/wrap';
 
 import type { TestLifter } from './lifters';
 import { postMedia, upload } from './posts';
@@ -20,6 +21,7 @@ export const PRIVATE_TEXTS = {
   note: 'A note with "quotes", a \\ and\na second line 🏋️',
   unsharedWorkout: 'Unshared session',
   importedFile: 'old-log.csv',
+  importedWorkout: 'Imported session',
   template: 'Private program',
   message: 'Words for a friend',
 };
@@ -46,8 +48,9 @@ export const OWNED_IDS = {
   message: 'first-message',
 };
 
-export const SAMPLE_CSV =
-  'Date,Exercise Name,Weight (kg),Reps\n2024-03-04 18:00:00,Deadlift,140,3\n';
+export function sampleCsv(workoutName: string): string {
+  return `Date,Workout Name,Exercise Name,Weight (kg),Reps\n2024-03-04 18:00:00,${workoutName},Deadlift,140,3\n`;
+}
 
 export interface Belongings {
   owner: TestLifter;
@@ -77,7 +80,11 @@ async function addTraining(owner: TestLifter): Promise<string> {
     { id: OWNED_IDS.unsharedWorkout, name: PRIVATE_TEXTS.unsharedWorkout },
   );
   const form = new FormData();
-  form.append('file', new Blob([SAMPLE_CSV]), PRIVATE_TEXTS.importedFile);
+  form.append(
+    'file',
+    new Blob([sampleCsv(PRIVATE_TEXTS.importedWorkout)]),
+    PRIVATE_TEXTS.importedFile,
+  );
   await owner.call(importApi.post, { query: { unit: 'kg' }, form });
   return (await owner.call(importApi.list, { query: {} })).items[0]!.id;
 }
@@ -125,5 +132,8 @@ export async function addBelongings(server: TestServer): Promise<Belongings> {
   const importId = await addTraining(owner);
   await addPost(owner, friend);
   await addTemplates(owner, friend);
-  return { owner, friend, ids: [owner.id, friend.id, importId, ...Object.values(OWNED_IDS)] };
+  // The imported workout's week and month are long over, so they have their wraps.
+  const wrapId = (await owner.call(wrapApi.list, { query: {} })).items[0]!.id;
+  const ids = [owner.id, friend.id, importId, wrapId, ...Object.values(OWNED_IDS)];
+  return { owner, friend, ids };
 }

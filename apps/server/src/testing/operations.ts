@@ -1,6 +1,6 @@
 import type { Endpoint } from '@social-gym/domain/api';
 
-import { SAMPLE_CSV } from './belongings';
+import { sampleCsv } from './belongings';
 import type { TestClient } from './client';
 import { formOf } from './posts';
 
@@ -102,7 +102,7 @@ function valueOf(schema: Schema, path: string, choices: Choices): unknown {
 
 /** A request that the route's schema accepts. */
 export function exampleOf({ request, upload }: Operation, choices: Choices): Request {
-  const form = upload && formOf({ file: SAMPLE_CSV });
+  const form = upload && formOf({ file: sampleCsv('Session') });
   return { ...(valueOf(request, '', choices) as Request), form };
 }
 

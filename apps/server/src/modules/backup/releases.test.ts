@@ -6,6 +6,7 @@ import { workoutApi } from '@social-gym/domain/history';
 import { messageApi } from '@social-gym/domain/message';
 import { templateApi } from '@social-gym/domain/template';
 import { wallApi } from '@social-gym/domain/wall';
+import { wrapApi } from '@social-gym/domain/wrap';
 import { expect, onTestFinished, test } from 'vitest';
 
 import { readSettings } from '../../config/settings';
@@ -44,6 +45,10 @@ test.each(readdirSync(releases))('a backup made by release %s opens', async (rel
   const [post] = await itemsOf(wallApi.list);
   expect(post).toMatchObject({ caption: SHARED_TEXTS.caption, cheerCount: 1, commentCount: 1 });
   expect(await statusOf(post.mediaUrl)).toBe(200);
+  expect(await itemsOf(wrapApi.list)).toMatchObject([
+    { totalVolumeKg: 420 },
+    { totalVolumeKg: 420 },
+  ]);
   expect(await itemsOf(templateApi.mine)).toHaveLength(2);
   expect(await itemsOf(messageApi.conversations)).toMatchObject([
     { lastMessage: { text: PRIVATE_TEXTS.message, template: { name: PRIVATE_TEXTS.template } } },
