@@ -46,5 +46,5 @@ test('an imported file gives last time’s numbers, and can be exported and undo
   await page.getByRole('button', { name: 'Undo import' }).click();
   await expect(page.getByText('Your imports')).toBeHidden();
   await page.goto('/history');
-  await expect(page.getByText('Upper')).toBeHidden();
+  await expect(page.getByText('No sessions yet')).toBeVisible();
 });

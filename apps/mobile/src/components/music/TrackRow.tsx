@@ -5,7 +5,13 @@ import { StyleSheet, View } from 'react-native';
 import { attempt } from '@/components/common/attempt';
 import { formatClock } from '@/components/common/dates';
 import { Banner, confirm, Icon, IconButton, ListRow } from '@/components/ui';
-import { downloadTrack, isDownloaded, removeDownload , useDownloads, useTransfers } from '@/store/downloads';
+import {
+  downloadTrack,
+  isDownloaded,
+  removeDownload,
+  useDownloads,
+  useTransfers,
+} from '@/store/downloads';
 import { usePlayer } from '@/store/player';
 import { spacing } from '@/theme';
 

@@ -13,6 +13,9 @@ type AvatarProps = { name: string; uri?: string | null; size?: number };
 const looks = [tints.info, tints.danger, tints.better, tints.warning];
 
 function initialsOf(name: string): string {
+  // Numbered names, such as the demo's, differ only at their end.
+  const digits = /\s\d*(\d\d)$/.exec(name)?.[1];
+  if (digits) return digits;
   const [first = [], second = []] = name
     .split(/[\s@_.-]+/)
     .filter(Boolean)

@@ -37,10 +37,10 @@ function Table({ title, measure, lines, tone, isLarge }: TableProps): ReactEleme
       </Box>
       {lines.map(({ lead, name, figure }, index) => (
         <Box key={index} style={{ ...styles.line, height: isLarge ? 36 : 26 }}>
-          <Words variant="caption" tone="onHeroMuted" style={{ width: isLarge ? 10 : 42 }}>
+          <Words variant="caption" tone="onHeroMuted" style={{ width: isLarge ? 10 : 48 }}>
             {lead}
           </Words>
-          <Words style={styles.name}>{shortened(name, isLarge ? 30 : 32 - figure.length)}</Words>
+          <Words style={styles.name}>{shortened(name, isLarge ? 30 : 31 - figure.length)}</Words>
           <Words variant={isLarge ? 'figure' : 'figureSmall'} tone={tone} style={styles.figure}>
             {figure}
           </Words>

@@ -73,5 +73,5 @@ const styles = {
   head: { gap: 2 },
   body: { flex: 1, gap: 18 },
   foot: { flexDirection: 'row', alignItems: 'center', gap: 6 },
-  brand: { flex: 1 },
+  brand: { flexGrow: 1, flexShrink: 0 },
 } satisfies Record<string, ViewStyle>;
