@@ -17,7 +17,14 @@ const layers = (...names) => ({
 });
 
 export default defineConfig(
-  globalIgnores(['**/dist', '**/.expo', 'apps/mobile/{android,ios}', '**/expo-env.d.ts', 'data']),
+  globalIgnores([
+    '**/dist',
+    '**/.expo',
+    'apps/mobile/{android,ios}',
+    '**/expo-env.d.ts',
+    'data',
+    'test-results',
+  ]),
   { files: ['apps/mobile/**'], extends: [expo] },
   typescript.configs.recommended,
   {
