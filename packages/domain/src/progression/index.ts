@@ -3,5 +3,5 @@ export * from './last-time';
 export * from './rotation';
 export * from './target';
 export * from './verdict';
-export type { Gauge } from './gauge';
+export { heaviestSets, type Gauge } from './gauge';
 export type { PastSession } from './routines';

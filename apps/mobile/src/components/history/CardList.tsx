@@ -1,9 +1,10 @@
 import { FlashList } from '@shopify/flash-list';
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { StyleSheet } from 'react-native';
 
+import { CardRow } from '@/components/common/CardRow';
 import { Stack } from '@/components/ui';
-import { makeStyles, radii, spacing } from '@/theme';
+import { spacing } from '@/theme';
 
 interface CardListProps<Item> {
   items: Item[];
@@ -20,7 +21,6 @@ export function CardList<Item>({
   renderRow,
   children,
 }: CardListProps<Item>): ReactElement {
-  const styles = useStyles();
   return (
     <FlashList
       data={items}
@@ -30,29 +30,15 @@ export function CardList<Item>({
       contentContainerStyle={styles.content}
       ListHeaderComponent={<Stack style={styles.header}>{children}</Stack>}
       renderItem={({ item, index }) => (
-        <View
-          style={[
-            styles.row,
-            index === 0 && styles.first,
-            index === items.length - 1 && styles.last,
-          ]}
-        >
+        <CardRow index={index} count={items.length}>
           {renderRow(item)}
-        </View>
+        </CardRow>
       )}
     />
   );
 }
 
-const useStyles = makeStyles((colors) => ({
+const styles = StyleSheet.create({
   content: { paddingHorizontal: spacing.lg, paddingBottom: spacing.xl },
   header: { paddingBottom: spacing.md },
-  row: {
-    backgroundColor: colors.card,
-    borderColor: colors.border,
-    borderWidth: 1,
-    borderTopWidth: 0,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
-}));
+});

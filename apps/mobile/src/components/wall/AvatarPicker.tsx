@@ -43,7 +43,7 @@ export function AvatarPicker(): ReactElement {
   return (
     <Stack gap="sm">
       <Row gap="md" wrap>
-        <Avatar name={displayName ?? email} uri={avatarUrl} size={64} />
+        <Avatar name={displayName ?? email.replace(/@.*/, '')} uri={avatarUrl} size={64} />
         <Button
           variant="secondary"
           size="small"
