@@ -3,12 +3,12 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { View } from 'react-native';
 
-import { reportContent } from '@/components/moderation/report';
 import { Avatar, choose, Icon, Text, Touchable } from '@/components/ui';
 import { useMe } from '@/store/me';
 import { makeStyles, radii, spacing } from '@/theme';
 
 import { RankMark } from './RankMark';
+import { reportLift } from './report-lift';
 
 interface BoardRowViewProps {
   row: BoardRow;
@@ -35,7 +35,7 @@ export function BoardRowView({ row, isFirst, isLast }: BoardRowViewProps): React
       ],
     });
     if (action === 'profile') openLifter();
-    if (action === 'report') await reportContent({ type: 'lift', id: row.liftId });
+    if (action === 'report') await reportLift(row.liftId);
   }
 
   return (

@@ -5,7 +5,7 @@ import type { Lift } from '@social-gym/domain/workout';
 
 import { prepared, query, queryOne, raw, sql, type Db, type Sql } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
-import { seesLifter, seesPost } from '../visibility/visibility';
+import { hasReported, seesLifter, seesPost } from '../visibility/visibility';
 import { boardOf, cellsOf } from './cells';
 import { textList } from './text-list';
 
@@ -97,7 +97,7 @@ export function findRows(db: Db, { viewerId, lift }: View, userIds: string[]): P
           order by p.created_at desc limit 1) as video_post_id
       from leaderboard_entries e join users u on u.id = e.user_id
       where e.user_id = any(${textList(userIds)}) and e.lift = ${lift}
-        and ${seesLifter(viewerId, 'u')}`),
+        and ${seesLifter(viewerId, 'u')} and not ${hasReported(viewerId, 'lift', sql`e.attempt_id`)}`),
   );
 }
 

@@ -91,7 +91,7 @@ async function pageBelow(
     (key) => key,
     ([score, userId]) => {
       const row = rows.get(userId);
-      // The lifter left the board between the two reads.
+      // The viewer reported the lift or its lifter, or it left the board between the two reads.
       if (!row) return [];
       const { id: _id, ...card } = toLifterCard(context, viewer, row.lifter);
       return {

@@ -2,7 +2,7 @@ import type { RankedLift } from '@social-gym/domain/exercise';
 import type { LiftRank } from '@social-gym/domain/leaderboard';
 
 import { prepared, query, queryOne, sql, type Db, type Sql } from '../../db/sql';
-import { seesLifter } from '../visibility/visibility';
+import { hasReported, seesLifter } from '../visibility/visibility';
 
 function placeOn(board: Sql): Sql {
   return sql`(
@@ -23,7 +23,8 @@ export async function findRanks(
       select to_json(array(
         select json_build_object('lift', lift, 'e1rm', score / 10.0,
           'overall', ${placeOn(sql`0`)}, 'inClass', ${placeOn(sql`e.cell`)})
-        from leaderboard_entries e where user_id = u.id)) as ranks
+        from leaderboard_entries e
+        where user_id = u.id and not ${hasReported(viewerId, 'lift', sql`e.attempt_id`)})) as ranks
       from users u where u.id = ${userId} and ${seesLifter(viewerId, 'u')}`),
   );
   return row?.ranks;

@@ -1,4 +1,5 @@
 import { meApi } from '@social-gym/domain/account';
+import { leaderboardApi } from '@social-gym/domain/leaderboard';
 import { moderationApi, reportApi, type Decision } from '@social-gym/domain/moderation';
 import { DAY_MS } from '@social-gym/domain/time';
 import { nanoid } from 'nanoid';
@@ -79,6 +80,20 @@ test('ranks close up over a struck lift, which stays off through saves and the h
   expect(await standing()).toMatchObject({ rank: 2, e1rm: 75.8 });
   await undo();
   expect(await standing()).toMatchObject({ rank: 1, e1rm: 155 });
+});
+
+test('a reported lift is gone for its reporter alone, without renumbering', async () => {
+  const rival = await server.signUp();
+  await logWorkout(rival, { 'bench-press': '100x5' });
+  await save('150x1');
+  const targetId = (await boardFor(rival)).items[0]!.liftId;
+  await rival.call(reportApi.post, { body: { targetType: 'lift', targetId, reason: 'Made up' } });
+  await save('150x1 60x5');
+
+  expect((await boardFor(rival)).items).toMatchObject([{ userId: rival.id, rank: 2 }]);
+  const ranks = await rival.call(leaderboardApi.ranks, { params: { userId: lifter.id } });
+  expect(ranks.items).toEqual([]);
+  expect((await boardFor(moderator)).items).toHaveLength(2);
 });
 
 test('a ban takes a lifter off at once, and a held lift leaves the queue when it is too old', async () => {
