@@ -22,7 +22,8 @@ export function confirmWeighIns(weighIns: WeighIn[]): Promise<void> {
 
 const bodyweightWrite = defineWrite<WeighIn>({
   kind: 'bodyweight',
-  describe: ({ date }) => `Bodyweight of ${date}`,
+  describe: () => 'Bodyweight',
+  dateOf: ({ date }) => date,
   async send({ date, weightKg }, storage) {
     const params = { date };
     await (weightKg === null

@@ -23,7 +23,8 @@ export const workoutSubject = (id: string): string => `workout/${id}`;
 export const workoutWrite = defineWrite<WorkoutChange>({
   kind: 'workout',
   describe: ({ workout, isDeletion }) =>
-    `${isDeletion ? 'Deletion of ' : ''}${workout.name || 'Workout'}, ${workout.localDate}`,
+    `${isDeletion ? 'Deletion of ' : ''}${workout.name || 'Workout'}`,
+  dateOf: ({ workout }) => workout.localDate,
   async send({ workout: { id, ...body }, isDeletion }, storage) {
     const params = { id };
     const saved = await (isDeletion

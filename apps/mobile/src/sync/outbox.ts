@@ -23,6 +23,8 @@ export interface Write<Payload> {
   kind: string;
   /** Names the item in the list of unsent changes. */
   describe(payload: Payload): string;
+  /** The day that the item is about, where its name alone would not tell it from another. */
+  dateOf?(payload: Payload): string;
   /** Sends the item and keeps what the server answered. It must be safe to run twice. */
   send(payload: Payload, storage: UserStorage): Promise<void>;
   /** True for a refusal that nobody need act on, such as a cheer for a deleted post. */
@@ -46,8 +48,12 @@ export function isItemOf<Payload>(
   return item.kind === write.kind;
 }
 
-export function describeItem({ kind, payload }: OutboxItem): string {
-  return writes.get(kind)?.describe(payload as never) ?? kind;
+export function describeItem({ kind, payload }: OutboxItem): { name: string; date?: string } {
+  const write = writes.get(kind);
+  return {
+    name: write?.describe(payload as never) ?? kind,
+    date: write?.dateOf?.(payload as never),
+  };
 }
 
 /** The queue of the lifter who is signed in. Work that outlives it finds its storage closed. */

@@ -27,12 +27,7 @@ export function SyncBanner(): ReactElement {
   if (unsent === 0) return <OfflineBanner />;
   const changes = plural(unsent, 'change');
   return isOffline ? (
-    <Banner
-      tone="warning"
-      icon="cloud-offline-outline"
-      message={`You are offline. ${changes} saved here, not sent yet.`}
-      action={review}
-    />
+    <OfflineBanner detail={`${changes} saved here, not sent yet.`} action={review} />
   ) : (
     <Banner icon="cloud-upload-outline" message={`Sending ${changes}…`} action={review} />
   );

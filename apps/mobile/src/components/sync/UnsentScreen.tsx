@@ -2,10 +2,22 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
+import { shortDate } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { Button, Card, confirm, EmptyState, Screen, Stack, Text } from '@/components/ui';
+import {
+  Button,
+  Card,
+  confirm,
+  EmptyState,
+  Screen,
+  SectionHeading,
+  Stack,
+  Text,
+} from '@/components/ui';
+import { DraftCard } from '@/components/wall/DraftCard';
 import { isConflict, keepOtherVersion, keepThisVersion } from '@/sync/conflicts';
+import { useDrafts } from '@/sync/drafts';
 import { workoutWrite } from '@/sync/history';
 import { syncNow } from '@/sync/lifecycle';
 import {
@@ -17,13 +29,18 @@ import {
   type OutboxItem,
 } from '@/sync/outbox';
 
+function titleOf(item: OutboxItem): string {
+  const { name, date } = describeItem(item);
+  return date ? `${name}, ${shortDate(date)}` : name;
+}
+
 async function giveUp(
   item: OutboxItem,
   discard: (subject: string) => Promise<void>,
 ): Promise<void> {
   const isSure = await confirm({
     title: 'Give up this change?',
-    message: `${describeItem(item)}. What you changed on this device will be gone for good.`,
+    message: `${titleOf(item)}. What you changed on this device will be gone for good.`,
     confirmLabel: 'Give it up',
     destructive: true,
   });
@@ -66,6 +83,7 @@ function Remedies({ item }: { item: OutboxItem }): ReactElement {
 
 export function UnsentScreen(): ReactElement {
   const items = useOutbox((outbox) => outbox.items);
+  const { drafts } = useDrafts();
   // A subject's later changes wait behind its first, so the first speaks for them all.
   const firsts = items.filter(
     (item) => item === items.find(({ subject }) => subject === item.subject),
@@ -79,7 +97,7 @@ export function UnsentScreen(): ReactElement {
       banner={<OfflineBanner />}
       footer={isWaiting && <Button label="Send now" onPress={syncNow} />}
     >
-      {firsts.length === 0 && (
+      {firsts.length + drafts.length === 0 && (
         <EmptyState
           icon="cloud-done-outline"
           title="Everything is sent"
@@ -90,7 +108,7 @@ export function UnsentScreen(): ReactElement {
       {firsts.map((item) => (
         <Card key={item.position}>
           <Stack gap="sm">
-            <Text variant="label">{describeItem(item)}</Text>
+            <Text variant="label">{titleOf(item)}</Text>
             <Text tone={item.refusal ? 'accent' : 'muted'}>
               {item.refusal?.message ??
                 'Saved on this device. It is sent as soon as the server answers.'}
@@ -98,6 +116,10 @@ export function UnsentScreen(): ReactElement {
             {item.refusal && <Remedies item={item} />}
           </Stack>
         </Card>
+      ))}
+      {drafts.length > 0 && <SectionHeading title="Wall posts" />}
+      {drafts.map((draft) => (
+        <DraftCard key={draft.id} draft={draft} />
       ))}
     </Screen>
   );
