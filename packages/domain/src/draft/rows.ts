@@ -6,6 +6,7 @@ import {
   placeOf,
   settled,
   type Draft,
+  type DraftEntry,
   type DraftSet,
   type Place,
 } from './draft';
@@ -19,41 +20,41 @@ export function rowNumbers(rows: readonly { kind: SetKind }[]): number[] {
   return rows.map((row) => (isWorkingSet(row) ? (working += 1) : (warmUps += 1)));
 }
 
-/** Repeats the last working set. With none to repeat, it takes last time's first. */
-export function addSet(
-  draft: Draft,
-  entryId: string,
-  id: string,
-  lastSets: readonly TargetSet[],
-): Draft {
+function entryWithRoom(draft: Draft, entryId: string): DraftEntry | undefined {
   const entry = entryOf(draft, entryId);
-  if (!entry || entry.sets.length >= WORKOUT_LIMITS.sets) return draft;
-  const model = entry.sets.filter(isWorkingSet).pop() ?? lastSets.find(isWorkingSet);
+  return entry && entry.sets.length < WORKOUT_LIMITS.sets ? entry : undefined;
+}
+
+function insertSet(draft: Draft, entryId: string, index: number, set: DraftSet): Draft {
+  return changeEntry(draft, entryId, ({ sets }) => ({ sets: inserted(sets, index, set) }));
+}
+
+type AddRow = (draft: Draft, entryId: string, id: string, lastSets: readonly TargetSet[]) => Draft;
+
+/** Repeats the last working set. With none to repeat, it takes last time's first. */
+export const addSet: AddRow = (draft, entryId, id, lastSets) => {
+  const sets = entryWithRoom(draft, entryId)?.sets;
+  if (!sets) return draft;
+  const model = sets.filter(isWorkingSet).pop() ?? lastSets.find(isWorkingSet);
   const set = newSet(id, {
     kind: 'normal',
     weightKg: model?.weightKg ?? null,
     reps: model?.reps ?? null,
   });
-  const next = changeEntry(draft, entryId, ({ sets }) => ({ sets: [...sets, set] }));
-  return { ...next, currentSetId: entry.sets.find(({ done }) => !done)?.id ?? id };
-}
+  const currentSetId = sets.find(({ done }) => !done)?.id ?? id;
+  return { ...insertSet(draft, entryId, sets.length, set), currentSetId };
+};
 
 /** Goes after the warm-ups that open the exercise, blank unless last time had one there. */
-export function addWarmUp(
-  draft: Draft,
-  entryId: string,
-  id: string,
-  lastSets: readonly TargetSet[],
-): Draft {
-  const entry = entryOf(draft, entryId);
-  if (!entry || entry.sets.length >= WORKOUT_LIMITS.sets) return draft;
-  const firstWorking = entry.sets.findIndex(isWorkingSet);
-  const index = firstWorking < 0 ? entry.sets.length : firstWorking;
+export const addWarmUp: AddRow = (draft, entryId, id, lastSets) => {
+  const sets = entryWithRoom(draft, entryId)?.sets;
+  if (!sets) return draft;
+  const firstWorking = sets.findIndex(isWorkingSet);
+  const index = firstWorking < 0 ? sets.length : firstWorking;
   const last = lastSets.filter((set) => !isWorkingSet(set))[index];
   const set = newSet(id, last ?? { kind: 'warmup', weightKg: null, reps: null });
-  const next = changeEntry(draft, entryId, ({ sets }) => ({ sets: inserted(sets, index, set) }));
-  return { ...next, currentSetId: id };
-}
+  return { ...insertSet(draft, entryId, index, set), currentSetId: id };
+};
 
 export function removeSet(draft: Draft, setId: string): Draft {
   const place = placeOf(draft, setId);
@@ -68,9 +69,8 @@ export function removeSet(draft: Draft, setId: string): Draft {
 
 /** Undoes a removal, keeping whatever else has changed since. */
 export function restoreSet(draft: Draft, { entry, set, index }: Place): Draft {
-  const sets = entryOf(draft, entry.id)?.sets;
-  if (!sets || sets.length >= WORKOUT_LIMITS.sets || placeOf(draft, set.id)) return draft;
-  return settled(changeEntry(draft, entry.id, () => ({ sets: inserted(sets, index, set) })));
+  if (!entryWithRoom(draft, entry.id) || placeOf(draft, set.id)) return draft;
+  return settled(insertSet(draft, entry.id, index, set));
 }
 
 export function moveSet(draft: Draft, setId: string, by: 1 | -1): Draft {

@@ -23,17 +23,8 @@ function toDate(mode: MomentInputProps['mode'], value?: string): Date | undefine
 }
 
 /** The system's picker: a dialog on Android, and wheels under the field on iOS. */
-export function MomentInput({
-  mode,
-  label,
-  value,
-  onChange,
-  onBlur,
-  min,
-  max,
-  openAt,
-  invalid,
-}: MomentInputProps): ReactElement {
+export function MomentInput(props: MomentInputProps): ReactElement {
+  const { mode, label, value, onChange, onBlur, min, max, openAt, invalid } = props;
   const field = useFieldStyles();
   const scheme = useScheme();
   const [openedOn, setOpenedOn] = useState<Date>();

@@ -6,17 +6,8 @@ import { fonts, spacing, typography, useColors } from '@/theme';
 import { useFieldStyles } from './Field';
 import type { MomentInputProps } from './momentInput.types';
 
-export function MomentInput({
-  mode,
-  label,
-  value,
-  onChange,
-  onBlur,
-  min,
-  max,
-  invalid,
-  noteId,
-}: MomentInputProps): ReactElement {
+export function MomentInput(props: MomentInputProps): ReactElement {
+  const { mode, label, value, onChange, onBlur, min, max, invalid, noteId } = props;
   const field = useFieldStyles();
   const colors = useColors();
   const [focused, setFocused] = useState(false);
