@@ -43,6 +43,8 @@ export function formatClock(totalSeconds: number): string {
   return `${lead}:${pad(seconds % 60)}`;
 }
 
+/** Zero only for a workout with no known length, as an import can bring. */
 export function minutesOf(workout: { startedAt: string; finishedAt: string }): number {
-  return Math.round((Date.parse(workout.finishedAt) - Date.parse(workout.startedAt)) / MINUTE_MS);
+  const minutes = (Date.parse(workout.finishedAt) - Date.parse(workout.startedAt)) / MINUTE_MS;
+  return minutes > 0 ? Math.max(1, Math.round(minutes)) : 0;
 }

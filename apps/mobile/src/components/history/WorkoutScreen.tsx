@@ -4,7 +4,7 @@ import { format } from 'date-fns/format';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
-import { formatDate, minutesOf } from '@/components/common/dates';
+import { formatDate } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
 import {
   Banner,
@@ -27,6 +27,7 @@ import { useOutbox } from '@/sync/outbox';
 
 import { repeatWorkout } from './repeat';
 import { recordsBrokenIn, sessionTitle } from './session-facts';
+import { TimeTile } from './TimeTile';
 import { useIsArriving } from './useIsArriving';
 import { WorkoutActions } from './WorkoutActions';
 import { WorkoutEntries } from './WorkoutEntries';
@@ -60,7 +61,7 @@ function Report({ workout, volumeKg }: { workout: OwnWorkout; volumeKg: number }
   return (
     <>
       <Row>
-        <StatTile label="Time" value={minutesOf(workout)} unit="min" />
+        <TimeTile workout={workout} />
         <StatTile label="Volume" value={formatVolume(volumeKg, unit)} unit={unit} />
         <StatTile label="Sets" value={doneSets.length} />
       </Row>

@@ -3,7 +3,7 @@ import { formatSets, formatVolume } from '@social-gym/domain/weight';
 import { isWorkingSet } from '@social-gym/domain/workout';
 import type { ReactElement } from 'react';
 
-import { minutesOf } from '@/components/common/dates';
+import { TimeTile } from '@/components/history/TimeTile';
 import { ListRow, Pill, Row, RowGroup, SectionHeading, StatTile } from '@/components/ui';
 import { useExerciseSettings } from '@/store/exercise-settings';
 import { useUnit } from '@/store/me';
@@ -40,7 +40,7 @@ export function Results({ outcome }: { outcome: Outcome }): ReactElement {
   return (
     <>
       <Row>
-        <StatTile label="Time" value={minutesOf(outcome.workout)} unit="min" />
+        <TimeTile workout={outcome.workout} />
         <StatTile
           label="Volume"
           value={formatVolume(outcome.volumeKg, accountUnit)}
