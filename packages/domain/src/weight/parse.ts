@@ -15,12 +15,21 @@ function readNumber(text: string): number {
   return DECIMAL.test(typed) ? Number(typed.replace(',', '.')) : NaN;
 }
 
+function rangeRule(unit: Unit, label: string, minKg: number, maxKg: number): string {
+  const { min, max } = rangeIn(unit, minKg, maxKg);
+  return `${label} must be ${formatNumber(min)}–${formatNumber(max)} ${unit}`;
+}
+
+export function weightRule(unit: Unit): string {
+  return `${rangeRule(unit, 'Weight', 0, WORKOUT_LIMITS.weightKg)}.`;
+}
+
 function parseKg(text: string, unit: Unit, label: string, minKg: number, maxKg: number): Parsed {
   const { min, max } = rangeIn(unit, minKg, maxKg);
   const value = readNumber(text);
   const tooPrecise = THIRD_DECIMAL.test(text);
   if (value >= min && value <= max && !tooPrecise) return { ok: true, value: toKg(value, unit) };
-  const rule = `${label} must be ${formatNumber(min)}–${formatNumber(max)} ${unit}`;
+  const rule = rangeRule(unit, label, minKg, maxKg);
   return { ok: false, message: tooPrecise ? `${rule}, with at most two decimals.` : `${rule}.` };
 }
 

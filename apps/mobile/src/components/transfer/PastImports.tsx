@@ -14,7 +14,7 @@ import { undoImport } from './import-calls';
 async function confirmUndo({ id, workouts }: { id: string; workouts: number }): Promise<void> {
   const isSure = await confirm({
     title: 'Undo this import?',
-    message: `Its ${plural(workouts, 'workout')} will be deleted, with any edits that you made to them.`,
+    message: `Its ${plural(workouts, 'workout')} will be deleted. Anything that you have edited since stays.`,
     confirmLabel: 'Undo import',
     destructive: true,
   });

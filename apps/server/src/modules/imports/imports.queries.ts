@@ -20,11 +20,15 @@ export function findWorkoutsAround(db: Db, userId: string, dates: string[]): Pro
   );
 }
 
+/** Comes after the import's writes, since it notes the version that they reached. */
 export async function insertImport(db: Db, userId: string, row: ImportRow): Promise<void> {
   await execute(
     db,
-    sql`insert into imports (id, user_id, file_name, workouts, exercise_ids, weigh_in_dates, created_at)
-        values (${row.id}, ${userId}, ${row.fileName}, ${row.workouts}, ${row.exerciseIds}, ${row.weighInDates}, ${row.createdAt})`,
+    sql`insert into imports (id, user_id, file_name, workouts, exercise_ids, weigh_in_dates,
+          version, created_at)
+        values (${row.id}, ${userId}, ${row.fileName}, ${row.workouts}, ${row.exerciseIds},
+          ${row.weighInDates}, (select history_version from users where id = ${userId}),
+          ${row.createdAt})`,
   );
 }
 
@@ -42,22 +46,30 @@ export function findImports(
   );
 }
 
+/** Returns what the import brought in and the lifter has not changed since. */
 export function deleteImport(
   db: Db,
   userId: string,
   id: string,
-): Promise<(ImportRow & { workoutIds: string[] }) | undefined> {
+): Promise<Record<'workoutIds' | 'exerciseIds' | 'weighInDates', string[]> | undefined> {
   return queryOne(
     db,
-    sql`delete from imports where id = ${id} and user_id = ${userId}
-        returning *, array(select w.id from workouts w where import_id = ${id}) as workout_ids`,
+    sql`delete from imports i where id = ${id} and user_id = ${userId} returning
+          array(select w.id from workouts w
+            where w.import_id = i.id and w.version <= i.version) as workout_ids,
+          array(select e.id from custom_exercises e
+            where e.id = any(i.exercise_ids) and e.version <= i.version) as exercise_ids,
+          array(select b.weighed_on::text from bodyweights b
+            where b.user_id = i.user_id and b.weighed_on = any(i.weigh_in_dates::date[])
+              and b.version <= i.version) as weigh_in_dates`,
   );
 }
 
 export async function findUsedExerciseIds(db: Db, userId: string): Promise<string[]> {
   const rows = await query<{ id: string }>(
     db,
-    sql`select distinct unnest(custom_exercise_ids) as id from workouts where user_id = ${userId}`,
+    sql`select unnest(custom_exercise_ids) as id from workouts where user_id = ${userId}
+        union select unnest(custom_exercise_ids) from templates where owner_id = ${userId}`,
   );
   return rows.map(({ id }) => id);
 }

@@ -75,12 +75,18 @@ async function newWeighInsIn(db: Db, userId: string, file: TrainingFile): Promis
 async function changingLog<Result>(
   context: Context,
   userId: string,
-  work: (trx: Db) => Promise<Result>,
+  work: (trx: Db, writeWeighIns: (weighIns: WeighIn[]) => Promise<void>) => Promise<Result>,
 ): Promise<Result> {
   const locked = <Value>(step: (trx: Db) => Promise<Value>): Promise<Value> =>
     context.db.transaction((trx) => lockHistory(trx, userId).then(() => step(trx)));
-  const result = await locked(work);
-  await locked((trx) => react(context, trx, 'lifter', { userId }));
+  let weighInsWritten = 0;
+  const result = await locked((trx) =>
+    work(trx, (weighIns) => {
+      weighInsWritten += weighIns.length;
+      return writeBodyweights(trx, userId, weighIns);
+    }),
+  );
+  if (weighInsWritten > 0) await locked((trx) => react(context, trx, 'lifter', { userId }));
   return result;
 }
 
@@ -97,7 +103,7 @@ export function importTraining(
   userId: string,
   { file, fileName, matches, dryRun }: ImportRequest,
 ): Promise<ImportResult> {
-  return changingLog(context, userId, async (trx) => {
+  return changingLog(context, userId, async (trx, writeWeighIns) => {
     const matcher = new ExerciseMatcher(await customExercisesOf(trx, userId), matches);
     const workouts = await newWorkoutsIn(trx, userId, file, matcher);
     const weighIns = await newWeighInsIn(trx, userId, file);
@@ -105,7 +111,7 @@ export function importTraining(
 
     if (id) {
       const exercises = await writeExercises(trx, userId, matcher.toWrite());
-      await writeBodyweights(trx, userId, weighIns);
+      await writeWeighIns(weighIns);
       await writeHistory(
         context,
         trx,
@@ -139,16 +145,13 @@ export function importTraining(
   });
 }
 
+/** What the lifter has changed since is their own work, and stays. */
 export async function undoImport(context: Context, userId: string, id: string): Promise<void> {
-  await changingLog(context, userId, async (trx) => {
+  await changingLog(context, userId, async (trx, writeWeighIns) => {
     const undone = await deleteImport(trx, userId, id);
     if (!undone) throw notFound('import');
     await eraseWorkouts(context, trx, userId, undone.workoutIds);
-    await writeBodyweights(
-      trx,
-      userId,
-      undone.weighInDates.map((date) => ({ date, weightKg: null })),
-    );
+    await writeWeighIns(undone.weighInDates.map((date) => ({ date, weightKg: null })));
 
     const stillUsed = await findUsedExerciseIds(trx, userId);
     const unused = (await customExercisesOf(trx, userId)).filter(

@@ -1,13 +1,14 @@
 import { bodyweightApi, changesApi, exerciseApi, workoutApi } from '@social-gym/domain/history';
 import { leaderboardApi } from '@social-gym/domain/leaderboard';
 import { socialApi } from '@social-gym/domain/social';
-import { exportApi, importApi } from '@social-gym/domain/transfer';
+import { EXPORT_FORMAT, exportApi, importApi } from '@social-gym/domain/transfer';
 import { SET_KINDS } from '@social-gym/domain/workout';
 import { parse } from 'csv-parse/sync';
 import fc from 'fast-check';
 import { nanoid } from 'nanoid';
 import { describe, expect, test } from 'vitest';
 
+import { BENCH_DAY, putTemplate } from '../../testing/templates';
 import { useTestServer } from '../../testing/use-test-server';
 import { logWorkout, workoutOf } from '../../testing/workouts';
 
@@ -100,6 +101,72 @@ describe('importing', () => {
     expect((await lifter.call(changesApi.get, { query: {} })).exercises).toMatchObject([
       { archived: false },
     ]);
+  });
+
+  test('an undo leaves whatever the lifter has changed or built on since', async () => {
+    const lifter = await server.signUp();
+    const names = ['untouched', 'renamed', 'in-a-template', 'in-an-edited-workout'];
+    const file = JSON.stringify({
+      ...EXPORT_FORMAT,
+      customExercises: names.map((name) => ({
+        id: `id-of-${name}`,
+        name,
+        muscleGroup: 'core',
+        equipment: 'other',
+      })),
+      workouts: names.map((name, index) => ({
+        ...workoutOf(
+          { [`id-of-${name}`]: '20x5' },
+          { name, finishedAt: `${day(index + 2)}T12:00:00Z` },
+        ),
+        id: nanoid(),
+        localDate: day(index + 2),
+      })),
+      bodyweights: [3, 2].map((daysAgo) => ({ date: day(daysAgo), weightKg: 70 })),
+    });
+    const { id } = await lifter.call(importApi.post, upload(file));
+    const everything = () => lifter.call(changesApi.get, { query: {} });
+    const { workouts, exercises } = await everything();
+    const called = (wanted, all) => all.find(({ name }) => name === wanted);
+
+    const [edited, renamed] = [called(names[3], workouts), called(names[1], exercises)];
+    await lifter.call(workoutApi.put, { params: edited, body: { ...edited, note: 'Felt easy' } });
+    await lifter.call(exerciseApi.put, { params: renamed, body: { ...renamed, name: 'mine now' } });
+    await putTemplate(lifter, {
+      items: [{ ...BENCH_DAY.items[0], exerciseId: called(names[2], exercises).id }],
+    });
+    await lifter.call(bodyweightApi.put, { params: { date: day(2) }, body: { weightKg: 71 } });
+    await lifter.call(importApi.undo, { params: { id } });
+
+    const left = await everything();
+    expect(left.workouts).toMatchObject([{ id: edited.id, note: 'Felt easy' }]);
+    expect(left.bodyweights.map(({ weightKg }) => weightKg)).toEqual([null, 71, 82]);
+    expect(left.exercises.filter(({ archived }) => archived)).toMatchObject([
+      { name: 'untouched' },
+    ]);
+  });
+
+  test('an imported bodyweight moves the ranks, and a preview does not touch them', async () => {
+    const lifter = await server.signUp();
+    await logWorkout(lifter, { squat: '100x5' });
+    await lifter.call(bodyweightApi.delete, { params: { date: day(0) } });
+    const file = JSON.stringify({
+      ...EXPORT_FORMAT,
+      workouts: [],
+      bodyweights: [{ date: day(1), weightKg: 70 }],
+    });
+    const rank = async () =>
+      (await lifter.call(leaderboardApi.board, { query: { lift: 'squat', weightClass: '74' } })).me
+        .rank;
+
+    const statements = await server.statementsOf(() =>
+      lifter.call(importApi.post, upload(file, { dryRun: 'true' })),
+    );
+    expect(statements.filter((statement) => statement.includes('leaderboard'))).toEqual([]);
+    const { id } = await lifter.call(importApi.post, upload(file));
+    expect(await rank()).toBe(1);
+    await lifter.call(importApi.undo, { params: { id } });
+    expect(await rank()).toBeNull();
   });
 
   test("the lifter's own matches win, and a wrong one fails the whole import", async () => {

@@ -1,4 +1,4 @@
-import { parseWeightKg, toKg, type Unit } from '@social-gym/domain/weight';
+import { toKg, weightRule, type Unit } from '@social-gym/domain/weight';
 import {
   repsSchema,
   restSecSchema,
@@ -67,8 +67,7 @@ function weightKgIn(row: Row, givenUnit: Unit | undefined): number {
   }
   const weightKg = toKg(value, unit);
   if (weightKg >= 0 && weightKg <= WORKOUT_LIMITS.weightKg) return weightKg;
-  const refusal = parseWeightKg('9999', unit);
-  throw new SkippedRow(`${refusal.ok ? '' : refusal.message} This row has ${quoted(cell)}.`);
+  throw new SkippedRow(`${weightRule(unit)} This row has ${quoted(cell)}.`);
 }
 
 /** A row with valid reps and weight is a set, whatever time or distance it also has. */
