@@ -10,7 +10,7 @@ export const MAX_JSON_BYTES = 1024 * 1024;
 /** Our own messages name their field; zod's stock ones need it put in front. */
 function invalidField(field: string, message = 'Invalid input'): ApiError {
   const isStock = /^(Invalid|Too (big|small)|Unrecognized)\b/.test(message);
-  if (isStock && !field) return invalid('', `The request needs a JSON object. ${message}.`);
+  if (isStock && !field) return invalid('', 'The request needs a JSON object as its body.');
   return invalid(field, isStock ? `${field}: ${message}.` : message);
 }
 

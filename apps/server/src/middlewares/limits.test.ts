@@ -1,7 +1,7 @@
 import { once } from 'node:events';
 import { request } from 'node:http';
 
-import { aboutApi, meApi } from '@social-gym/domain/account';
+import { aboutApi, authApi, meApi } from '@social-gym/domain/account';
 import { workoutApi } from '@social-gym/domain/history';
 import { DAY_MS } from '@social-gym/domain/time';
 import { nanoid } from 'nanoid';
@@ -93,4 +93,11 @@ test('a socket is closed by an oversize frame, and told to slow down by a flood'
   expect(answers.slice(299)).toMatchObject([{ type: 'ack' }, { data: { code: 'rate_limited' } }]);
   oversize.socket.send('x'.repeat(64 * 1024 + 1));
   expect([1006, 1009]).toContain(await oversize.closed);
+});
+
+test.each([undefined, null, [], 'text'])('the body %j is told what is missing', async (body) => {
+  expect(await server.anonymous.refusal(authApi.login, { body })).toMatchObject({
+    status: 400,
+    message: 'The request needs a JSON object as its body.',
+  });
 });
