@@ -26,6 +26,11 @@ export function isRefusal(error: unknown): error is ApiFailure {
   return error.status >= 400 && error.status < 500 && ![408, 429].includes(error.status);
 }
 
+/** For a deletion, which has its way if the server does not know the thing. */
+export function unlessNotFound(error: unknown): undefined {
+  if (!isRefusal(error) || error.code !== 'not_found') throw error;
+}
+
 export function messageOf(error: unknown): string {
   return error instanceof Error ? error.message : 'Something went wrong. Try again.';
 }

@@ -10,17 +10,18 @@ import { withUnsent } from './with-unsent';
 
 type ByDate = Record<string, number | null>;
 
-const confirmed = createSavedStore<ByDate>('bodyweights', {});
+/** What the server has confirmed, removed days included. */
+export const useConfirmedWeighIns = createSavedStore<ByDate>('bodyweights', {});
 
 const byDate = (weighIns: WeighIn[]): ByDate =>
   Object.fromEntries(weighIns.map(({ date, weightKg }) => [date, weightKg]));
 
 export function confirmWeighIns(weighIns: WeighIn[]): Promise<void> {
-  if (weighIns.length > 0) confirmed.setState(byDate(weighIns));
-  return confirmed.saved();
+  if (weighIns.length > 0) useConfirmedWeighIns.setState(byDate(weighIns));
+  return useConfirmedWeighIns.saved();
 }
 
-const bodyweightWrite = defineWrite<WeighIn>({
+export const bodyweightWrite = defineWrite<WeighIn>({
   kind: 'bodyweight',
   describe: () => 'Bodyweight',
   dateOf: ({ date }) => date,
@@ -37,7 +38,7 @@ const bodyweightWrite = defineWrite<WeighIn>({
 });
 
 /** The bodyweight log, oldest first. */
-export const useBodyweights = withUnsent(confirmed, bodyweightWrite, (stored, unsent) =>
+export const useBodyweights = withUnsent(useConfirmedWeighIns, bodyweightWrite, (stored, unsent) =>
   Object.entries({ ...stored, ...byDate(unsent) })
     .flatMap(([date, weightKg]) => (weightKg === null ? [] : [{ date, weightKg }]))
     .sort((a, b) => (a.date < b.date ? -1 : 1)),

@@ -15,12 +15,12 @@ const shardOf = (id: string): number => (id.charCodeAt(0) + id.charCodeAt(id.len
 const shardKey = (shard: number): string => `history-index/${shard}`;
 export const workoutKey = (id: string): string => `workout/${id}`;
 
+const deletionKey = (id: string): string => `deleted-workout/${id}`;
+
 export const useConfirmedWorkouts = create<{ byId: Map<string, WorkoutSummary> }>(() => ({
   byId: new Map(),
 }));
 
-/** A reply that was overtaken by news of a deletion must not bring the workout back. */
-const deletedIds = new Set<string>();
 let lastUpdate: Promise<unknown> = Promise.resolve();
 
 export async function openHistory(storage: UserStorage | null): Promise<void> {
@@ -28,7 +28,6 @@ export async function openHistory(storage: UserStorage | null): Promise<void> {
   const shards = (await storage?.getMany<WorkoutSummary[]>(keys)) ?? [];
   const byId = new Map<string, WorkoutSummary>();
   for (const shard of shards) for (const summary of shard ?? []) byId.set(summary.id, summary);
-  deletedIds.clear();
   useConfirmedWorkouts.setState({ byId });
 }
 
@@ -46,13 +45,25 @@ function asOwn({
   return { ...workout, exercises };
 }
 
+/** Neither a reply that was overtaken nor a server's older backup may bring these back. */
+export async function deletedAmong(storage: UserStorage, ids: string[]): Promise<Set<string>> {
+  const { byId } = useConfirmedWorkouts.getState();
+  const absent = ids.filter((id) => !byId.has(id));
+  const marks = await storage.getMany<true>(absent.map(deletionKey));
+  return new Set(absent.filter((_id, index) => marks[index]));
+}
+
 async function update(
   storage: UserStorage,
   workouts: Workout[],
   removedIds: string[],
 ): Promise<boolean> {
+  if (removedIds.length > 0) await storage.setMany(removedIds.map((id) => [deletionKey(id), true]));
+  const deletedIds = await deletedAmong(
+    storage,
+    workouts.map(({ id }) => id),
+  );
   const byId = new Map(useConfirmedWorkouts.getState().byId);
-  removedIds.forEach((id) => deletedIds.add(id));
   const removed = removedIds.filter((id) => byId.delete(id));
   const newer = workouts
     .filter(({ id, revision }) => !deletedIds.has(id) && revision > (byId.get(id)?.revision ?? 0))

@@ -11,14 +11,15 @@ import { withUnsent } from './with-unsent';
 
 type ById = Record<string, Exercise>;
 
-const confirmed = createSavedStore<ById>('custom-exercises', {});
+export const useConfirmedExercises = createSavedStore<ById>('custom-exercises', {});
 
 export function confirmExercises(exercises: Exercise[]): Promise<void> {
-  if (exercises.length > 0) confirmed.setState(Object.fromEntries(exercises.map((e) => [e.id, e])));
-  return confirmed.saved();
+  if (exercises.length > 0)
+    useConfirmedExercises.setState(Object.fromEntries(exercises.map((e) => [e.id, e])));
+  return useConfirmedExercises.saved();
 }
 
-const exerciseWrite = defineWrite<Exercise>({
+export const exerciseWrite = defineWrite<Exercise>({
   kind: 'exercise',
   describe: ({ name }) => `Exercise: ${name}`,
   async send(exercise, storage) {
@@ -28,10 +29,14 @@ const exerciseWrite = defineWrite<Exercise>({
 });
 
 /** The lifter's custom exercises by id, archived and unsent ones included. */
-export const useCustomExercises = withUnsent(confirmed, exerciseWrite, (byId, unsent) => ({
-  ...byId,
-  ...Object.fromEntries(unsent.map((exercise) => [exercise.id, exercise])),
-}));
+export const useCustomExercises = withUnsent(
+  useConfirmedExercises,
+  exerciseWrite,
+  (byId, unsent) => ({
+    ...byId,
+    ...Object.fromEntries(unsent.map((exercise) => [exercise.id, exercise])),
+  }),
+);
 
 export async function saveCustomExercise(
   fields: Omit<Exercise, 'ownerId' | 'defaultRestSec'>,

@@ -2,6 +2,7 @@ import { workoutApi } from '@social-gym/domain/history';
 import { byFinish } from '@social-gym/domain/workout';
 
 import { call } from '@/data/api';
+import { unlessNotFound } from '@/data/api-failure';
 import { userStorage } from '@/data/user-storage';
 
 import { confirmWorkouts, useConfirmedWorkouts, workoutKey } from './confirmed-workouts';
@@ -28,13 +29,14 @@ export const workoutWrite = defineWrite<WorkoutChange>({
   async send({ workout: { id, ...body }, isDeletion }, storage) {
     const params = { id };
     const saved = await (isDeletion
-      ? call(workoutApi.delete, { params, query: { revision: body.revision } })
+      ? call(workoutApi.delete, { params, query: { revision: body.revision } }).catch(
+          unlessNotFound,
+        )
       : call(workoutApi.put, { params, body }));
     if (saved?.status === 'finished') await confirmWorkouts(storage, [saved], []);
     else await confirmWorkouts(storage, [], [id]);
     announceSynced();
   },
-  isMoot: ({ code }, { isDeletion }) => isDeletion && code === 'not_found',
 });
 
 /** Each applied write adds one to the revision, so a change can build on one that is unsent. */

@@ -17,6 +17,7 @@ import { startMessages } from './messages';
 import { startNotifications } from './notifications';
 import { drainOutbox, retryParked } from './outbox';
 import { pullHistory } from './pull';
+import { putBackLosses } from './put-back';
 import { startTemplates } from './templates';
 import { pushTimeZone } from './time-zone';
 import { startUploads } from './uploads';
@@ -33,6 +34,7 @@ export async function syncNow(): Promise<void> {
     refreshMe().then(pushTimeZone),
     currentRefusal('member') ?? pullHistory(),
   ]);
+  if (!currentRefusal('subscriber')) await putBackLosses().catch(() => {});
 }
 
 /** A network can be up while our server is not, and only asking again shows when it is back. */

@@ -6,12 +6,23 @@ import { createSavedStore } from '@/data/saved-store';
 import { userStorage, type UserStorage } from '@/data/user-storage';
 
 import { confirmWeighIns } from './bodyweights';
-import { confirmWorkouts } from './confirmed-workouts';
+import { confirmWorkouts, deletedAmong } from './confirmed-workouts';
 import { confirmExercises } from './exercises';
 import { announceSynced } from './synced';
 
-/** Until `isComplete`, an empty history may only mean that it has not arrived yet. */
-export const usePullProgress = createSavedStore('pull', { version: 0, isComplete: false });
+interface PullProgress {
+  version: number;
+  /** Until then, an empty history may only mean that it has not arrived yet. */
+  isComplete: boolean;
+  /** The version at which the server was last seen to be behind this device, until that is mended. */
+  lossSeenAt: number | null;
+}
+
+export const usePullProgress = createSavedStore<PullProgress>('pull', {
+  version: 0,
+  isComplete: false,
+  lossSeenAt: null,
+});
 
 export const useIsPulling = create<boolean>(() => false);
 
@@ -26,7 +37,14 @@ async function pull(storage: UserStorage): Promise<void> {
     // Exercises first, since a workout's volume and bests depend on their equipment.
     await Promise.all([confirmExercises(changes.exercises), confirmWeighIns(changes.bodyweights)]);
     if (await confirmWorkouts(storage, changes.workouts, changes.deletedWorkoutIds)) hasNews = true;
+    const revived = await deletedAmong(
+      storage,
+      changes.workouts.map(({ id }) => id),
+    );
     if (!storage.isOpen) return;
+    if ((changes.wasRestored && progress.isComplete) || revived.size > 0) {
+      usePullProgress.setState({ lossSeenAt: changes.version });
+    }
     // Last, so that a kill before this line only repeats the page.
     const isComplete = progress.isComplete || !changes.hasMore;
     usePullProgress.setState({ version: changes.version, isComplete });

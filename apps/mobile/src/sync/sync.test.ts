@@ -144,6 +144,7 @@ describe('two devices', () => {
       bodyweights: [],
       version: 1,
       hasMore: since === 0,
+      wasRestored: false,
     }));
     const ranks = { queryKey: ['ranks'], queryFn: () => 1, meta: { followsHistory: true } };
     await queryClient.fetchQuery(ranks);

@@ -18,7 +18,7 @@ function served(fields: Partial<Template>): Template {
   const described = { name: 'Sandbag carry', muscleGroup: 'core', equipment: 'other' } as const;
   const items = [{ ...item, ...described, exerciseId: 'custom-sandbag' }];
   const rest = { ownerId: 'lifter-00001', owner: null, hidden: false, saves: 0, sourceId: null };
-  return { ...own, ...rest, items, ...fields };
+  return { ...own, ...rest, revision: 1, items, ...fields };
 }
 
 function takeMessages(server: FakeServer): Map<string, Message> {
@@ -62,6 +62,10 @@ test("a pull brings another device's templates, exercises and deletes, and keeps
   expect(exerciseOf('custom-sandbag').name).toBe('Sandbag carry');
 
   items = [];
+  server.fateOf = (call) => (call.endsWith(own.id) ? 'unreachable' : 'delivered');
+  server.on(templateApi.put, () => {
+    throw refusal(409, 'template_deleted');
+  });
   await pullTemplates();
   expect(useTemplates.getState()).toEqual({ 'template-1': own });
 });

@@ -1,24 +1,29 @@
-import { MAX_PAGE_SIZE } from '@social-gym/domain/api';
+import { everyItem } from '@social-gym/domain/api';
 import { catalogueExercise } from '@social-gym/domain/catalogue';
 import { DEFAULT_REST_SEC } from '@social-gym/domain/exercise';
 import { templateApi, type Template, type TemplateInput } from '@social-gym/domain/template';
 
 import { call } from '@/data/api';
+import { isRefusal, unlessNotFound } from '@/data/api-failure';
 import { createSavedStore } from '@/data/saved-store';
 import { onSocketOpen } from '@/data/socket';
-import { userStorage } from '@/data/user-storage';
+import { userStorage, type UserStorage } from '@/data/user-storage';
 
 import { confirmExercises, useCustomExercises } from './exercises';
-import { defineWrite, drainOutbox, enqueue } from './outbox';
+import { defineWrite, drainOutbox, enqueue, itemsAbout } from './outbox';
 import { withUnsent } from './with-unsent';
 
 export type OwnTemplate = TemplateInput & { id: string } & Partial<
-    Pick<Template, 'saves' | 'hidden' | 'sourceId'>
+    Pick<Template, 'saves' | 'hidden' | 'sourceId' | 'revision'>
   >;
 
 export type TemplatesById = Record<string, OwnTemplate>;
 
 const confirmed = createSavedStore<TemplatesById>('templates', {});
+/** So that a server's older backup does not bring them back. */
+const deletedIds = createSavedStore<Record<string, true>>('deleted-templates', {});
+
+const subjectOf = (id: string): string => `template/${id}`;
 
 function asOwn({
   id,
@@ -28,6 +33,7 @@ function asOwn({
   saves,
   hidden,
   sourceId,
+  revision,
   ...rest
 }: Template): OwnTemplate {
   const plain = items.map(({ exerciseId, sets, reps, restSec }) => ({
@@ -36,7 +42,17 @@ function asOwn({
     reps,
     restSec,
   }));
-  return { id, name, description, public: rest.public, items: plain, saves, hidden, sourceId };
+  return {
+    id,
+    name,
+    description,
+    public: rest.public,
+    items: plain,
+    saves,
+    hidden,
+    sourceId,
+    revision,
+  };
 }
 
 interface TemplateChange {
@@ -57,6 +73,7 @@ let confirmedWrites = 0;
 
 function confirm(change: TemplateChange): Promise<void> {
   confirmedWrites += 1;
+  if (change.isDeletion) deletedIds.setState({ [change.template.id]: true });
   confirmed.setState((byId) => withChange(byId, change), true);
   return confirmed.saved();
 }
@@ -68,11 +85,10 @@ const templateWrite = defineWrite<TemplateChange>({
   async send({ template, isDeletion }, storage) {
     const params = { id: template.id };
     const saved = await (isDeletion
-      ? call(templateApi.delete, { params })
+      ? call(templateApi.delete, { params }).catch(unlessNotFound)
       : call(templateApi.put, { params, body: template }));
     if (storage.isOpen) await confirm({ template: saved ? asOwn(saved) : template, isDeletion });
   },
-  isMoot: ({ code }, { isDeletion }) => isDeletion && code === 'not_found',
 });
 
 /** The lifter's own templates by id, unsent changes included. */
@@ -81,11 +97,11 @@ export const useTemplates = withUnsent(confirmed, templateWrite, (byId, unsent) 
 );
 
 export function saveTemplate(template: OwnTemplate): Promise<void> {
-  return enqueue(templateWrite, `template/${template.id}`, { template, isDeletion: false });
+  return enqueue(templateWrite, subjectOf(template.id), { template, isDeletion: false });
 }
 
 export function deleteTemplate(template: OwnTemplate): Promise<void> {
-  return enqueue(templateWrite, `template/${template.id}`, { template, isDeletion: true });
+  return enqueue(templateWrite, subjectOf(template.id), { template, isDeletion: true });
 }
 
 /** A template can name custom exercises that the pull of history has not brought yet. */
@@ -127,21 +143,47 @@ export async function keepCopy(askForCopy: () => Promise<Template>): Promise<Own
   return template;
 }
 
-/** Brings what other devices did. */
+/** A template that the server no longer lists was either deleted or lost, and a write tells which. */
+async function offerAgain(id: string, storage: UserStorage): Promise<void> {
+  const mine = confirmed.getState()[id];
+  if (!mine?.revision || !storage.isOpen || itemsAbout(subjectOf(id)).length > 0) return;
+  const template = { ...mine, revision: mine.revision - 1 };
+  try {
+    await templateWrite.send({ template, isDeletion: false }, storage);
+  } catch (error) {
+    if (!isRefusal(error)) throw error;
+    const isDeleted = error.code === 'template_deleted';
+    if (isDeleted && storage.isOpen) await confirm({ template, isDeletion: true });
+  }
+}
+
+/** Brings what other devices did, and puts back what the server lost to a restored backup. */
 export async function pullTemplates(): Promise<void> {
   const [storage, writesBefore] = [userStorage(), confirmedWrites];
-  const all: Template[] = [];
-  for (let cursor: string | null | undefined; cursor !== null;) {
-    const page = await call(templateApi.mine, { query: { cursor, limit: MAX_PAGE_SIZE } });
-    all.push(...page.items);
-    cursor = page.nextCursor;
-  }
+  const listed: Template[] = [];
+  for await (const each of everyItem((query) => call(templateApi.mine, { query })))
+    listed.push(each);
   if (!storage.isOpen) return;
   // A write that was confirmed meanwhile may be newer than this list.
   if (confirmedWrites !== writesBefore) return pullTemplates();
-  const exercisesKept = keepExercisesOf(all);
-  confirmed.setState(Object.fromEntries(all.map((each) => [each.id, asOwn(each)])), true);
+
+  const revived = listed.filter(({ id }) => deletedIds.getState()[id] === true);
+  const live = listed.filter((each) => !revived.includes(each));
+  const theirs: TemplatesById = Object.fromEntries(live.map((each) => [each.id, asOwn(each)]));
+  const ahead = Object.values(confirmed.getState()).filter(
+    ({ id, revision = 0 }) => revision > (theirs[id]?.revision ?? 0),
+  );
+  const exercisesKept = keepExercisesOf(live);
+  confirmed.setState(
+    { ...theirs, ...Object.fromEntries(ahead.map((each) => [each.id, each])) },
+    true,
+  );
   await exercisesKept;
+
+  for (const { id } of ahead) await offerAgain(id, storage);
+  for (const template of revived) {
+    if (storage.isOpen) await templateWrite.send({ template, isDeletion: true }, storage);
+  }
 }
 
 export function startTemplates(): () => void {

@@ -46,13 +46,14 @@ export class FakeServer {
     subscription: { status: 'active', plan: 'annual', expiresAt: '2100-01-01T00:00:00.000Z' },
   };
   readonly workouts = new Map<string, Workout & { version: number; writes: string[] }>();
-  readonly exercises = new Map<string, Exercise>();
-  readonly bodyweights = new Map<string, WeighIn>();
+  readonly exercises = new Map<string, Exercise & { version: number }>();
+  readonly bodyweights = new Map<string, WeighIn & { version: number }>();
   /** Every call that arrived, as `PUT /workouts/abc`. */
   readonly calls: string[] = [];
   fateOf: (call: string) => Fate = () => 'delivered';
 
   private version = 0;
+  private restoredVersion = 0;
   private readonly routes: { endpoint: Endpoint; pattern: RegExp; handle: Handler<never> }[] = [];
 
   constructor() {
@@ -63,25 +64,24 @@ export class FakeServer {
     );
     this.on(exerciseApi.put, ({ params, body }) => {
       const exercise = { ...params, ...body, ownerId: this.me.id, defaultRestSec: 90 };
-      return this.exercises.set(params.id, exercise).get(params.id)!;
+      return this.exercises
+        .set(params.id, { ...exercise, version: (this.version += 1) })
+        .get(params.id)!;
     });
-    this.on(
-      bodyweightApi.put,
-      ({ params, body }) => void this.bodyweights.set(params.date, { ...params, ...body }),
-    );
-    this.on(
-      bodyweightApi.delete,
-      ({ params }) => void this.bodyweights.set(params.date, { ...params, weightKg: null }),
-    );
+    this.on(bodyweightApi.put, ({ params, body }) => this.weighIn(params.date, body.weightKg));
+    this.on(bodyweightApi.delete, ({ params }) => this.weighIn(params.date, null));
     this.on(changesApi.get, ({ query }) => {
-      const changed = [...this.workouts.values()].filter(({ version }) => version > query.since);
+      const newsIn = <Row extends { version: number }>(rows: Map<string, Row>): Row[] =>
+        [...rows.values()].filter(({ version }) => version > query.since);
+      const changed = newsIn(this.workouts);
       return {
         workouts: changed.filter(({ status }) => status === 'finished'),
         deletedWorkoutIds: changed.filter(({ status }) => status === 'deleted').map(({ id }) => id),
-        exercises: [...this.exercises.values()],
-        bodyweights: [...this.bodyweights.values()],
+        exercises: newsIn(this.exercises),
+        bodyweights: newsIn(this.bodyweights),
         version: this.version,
         hasMore: false,
+        wasRestored: query.since < this.restoredVersion,
       };
     });
     http.defaults.adapter = (config) => this.answer(config);
@@ -108,7 +108,7 @@ export class FakeServer {
       userId: this.me.id,
       status: 'finished',
       localDate: input.localDate ?? input.startedAt.slice(0, 10),
-      revision: (stored?.revision ?? 0) + 1,
+      revision: (input.revision ?? stored?.revision ?? 0) + 1,
       volumeKg: 0,
       exercises: input.exercises.map((entry) => {
         const exercise =
@@ -136,9 +136,26 @@ export class FakeServer {
     });
   }
 
+  weighIn(date: string, weightKg: number | null): void {
+    this.bodyweights.set(date, { date, weightKg, version: (this.version += 1) });
+  }
+
+  /** Returns the function that restores this backup. */
+  backUp(): () => void {
+    const tables: Map<string, unknown>[] = [this.workouts, this.exercises, this.bodyweights];
+    const copies = tables.map((table) => new Map(table));
+    return () => {
+      tables.forEach((table, index) => {
+        table.clear();
+        copies[index]!.forEach((row, key) => table.set(key, row));
+      });
+      this.restoredVersion = this.version += 1;
+    };
+  }
+
   private requireRevision(id: string, revision?: number): void {
-    const current = this.workouts.get(id)?.revision ?? revision;
-    if (revision !== undefined && revision !== current) throw refusal(409, 'stale_revision');
+    const current = this.workouts.get(id)?.revision ?? 0;
+    if (revision !== undefined && revision < current) throw refusal(409, 'stale_revision');
   }
 
   private async answer(config: InternalAxiosRequestConfig): Promise<AxiosResponse> {

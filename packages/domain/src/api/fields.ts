@@ -39,6 +39,9 @@ export function wholeRangeSchema(label: string, min: number, max: number, unit =
   return rangeSchema(label, min, max, unit).int(`${label} must be a whole number, ${min}–${max}.`);
 }
 
+/** The revision that a write started from, 0 for something new. */
+export const revisionSchema = wholeRangeSchema('revision', 0, 1_000_000_000);
+
 const isInOurEra = (text: string): boolean => text >= '1900' && text < '3000';
 
 /** ISO 8601 lets the seconds and the offset's colon go, as Java and `strftime` write it. */

@@ -24,3 +24,14 @@ export function pageOf<Item extends z.ZodType>(
 ): z.ZodObject<{ items: z.ZodArray<Item>; nextCursor: z.ZodNullable<z.ZodString> }> {
   return z.object({ items: z.array(item), nextCursor: z.string().nullable() });
 }
+
+/** Holds one page at a time, however long the list. */
+export async function* everyItem<Item>(
+  pageAt: (query: PageQuery) => Promise<Page<Item>>,
+): AsyncGenerator<Item> {
+  for (let cursor: string | null | undefined; cursor !== null;) {
+    const page = await pageAt({ cursor, limit: MAX_PAGE_SIZE });
+    yield* page.items;
+    cursor = page.nextCursor;
+  }
+}

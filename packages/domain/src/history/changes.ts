@@ -13,6 +13,8 @@ const changesSchema = z.object({
   /** Pass it as `since` next time. */
   version: z.number(),
   hasMore: z.boolean(),
+  /** A backup was restored after `since`, so the caller may hold what the server has lost. */
+  wasRestored: z.boolean(),
 });
 export type HistoryChanges = z.output<typeof changesSchema>;
 

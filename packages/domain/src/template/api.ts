@@ -1,4 +1,4 @@
-import { endpoint, idParams, pageOf, pageQuery, textSchema } from '../api';
+import { endpoint, idParams, pageOf, pageQuery, revisionSchema, textSchema } from '../api';
 import { templateInputSchema, templateSchema } from './schema';
 
 const list = { method: 'GET', access: 'subscriber', response: pageOf(templateSchema) } as const;
@@ -11,7 +11,7 @@ export const templateApi = {
     method: 'PUT',
     path: '/templates/:id',
     summary: 'Create or replace an own template',
-    body: templateInputSchema,
+    body: templateInputSchema.extend({ revision: revisionSchema.optional() }),
     response: templateSchema,
   }),
   delete: endpoint({

@@ -60,5 +60,7 @@ export const templateSchema = templateSnapshotSchema.extend({
   saves: z.number(),
   /** The template that this is a copy of. */
   sourceId: z.string().nullable(),
+  /** Rises with each write. A device that holds a higher one has what the server lost. */
+  revision: z.number(),
 });
 export type Template = z.output<typeof templateSchema>;

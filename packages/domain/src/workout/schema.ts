@@ -5,6 +5,7 @@ import {
   instantSchema,
   plainDateSchema,
   rangeSchema,
+  revisionSchema,
   textSchema,
   wholeRangeSchema,
 } from '../api';
@@ -68,7 +69,7 @@ export const workoutInputSchema = z
     note: noteSchema.nullable().default(null),
     templateId: idSchema.nullable().default(null),
     /** The revision that this write started from, 0 for a new workout. Left out, it always wins. */
-    revision: wholeRangeSchema('revision', 0, 1_000_000_000).optional(),
+    revision: revisionSchema.optional(),
     exercises: z
       .array(entryInputSchema)
       .max(

@@ -6,6 +6,9 @@ create table instance (
   secret text not null
 );
 
+-- Empty unless the lifters are made up.
+create table demo_steps (name text primary key);
+
 -- The profile columns are null until Onboarding is done.
 create table users (
   id ${ID} primary key,
@@ -30,6 +33,8 @@ create table users (
   subscription_expires_at timestamptz,
   -- Counts the changes to workouts, custom exercises and bodyweights, for devices to follow.
   history_version bigint not null default 0,
+  -- Where the count went on from after the last restore of a backup.
+  restored_version bigint not null default 0,
   created_at timestamptz not null,
   deleted_at timestamptz
 );

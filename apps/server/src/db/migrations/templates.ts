@@ -18,6 +18,7 @@ create table templates (
   -- No foreign key: a copy outlives its source.
   source_id ${ID},
   saves integer not null default 0,
+  revision integer not null default 1,
   unique (owner_id, source_id)
 );
 -- The order of the Library: what is built in, then the most saved.

@@ -3,6 +3,8 @@ import { readdirSync, readFileSync, statSync } from 'node:fs';
 import { dirname, join } from 'node:path';
 import { buffer } from 'node:stream/consumers';
 
+import { changesApi, workoutApi } from '@social-gym/domain/history';
+import { templateApi } from '@social-gym/domain/template';
 import { list } from 'tar';
 import { beforeAll, expect, onTestFinished, test } from 'vitest';
 
@@ -12,11 +14,14 @@ import { appliedNames, migrate } from '../../db/migrate';
 import { migrations } from '../../db/migrations';
 import { execute, query, raw, sql } from '../../db/sql';
 import { addBelongings } from '../../testing/belongings';
+import { TestClient } from '../../testing/client';
 import { createEmptyDatabase, createTestDatabase } from '../../testing/database';
 import { s3Settings } from '../../testing/s3';
 import { scratchDirectory, scratchFile } from '../../testing/scratch';
+import { putTemplate } from '../../testing/templates';
+import { startTestServer } from '../../testing/test-server';
 import { useTestServer } from '../../testing/use-test-server';
-import { logWorkout } from '../../testing/workouts';
+import { logWorkout, workoutOf } from '../../testing/workouts';
 import { findTables } from './backup.queries';
 import { backUp } from './backup.service';
 import { restore } from './restore.service';
@@ -45,7 +50,9 @@ async function open(creating = createEmptyDatabase(), env = {}) {
 async function everythingIn({ database, files }: Stores) {
   const found = {};
   for (const { name } of await findTables(database.knex)) {
-    const rows = await query<{ line }>(database.knex, raw(`select t::text as line from ${name} t`));
+    // A restore moves these two on.
+    const line = `(to_jsonb(t) - 'history_version' - 'restored_version')::text`;
+    const rows = await query<{ line }>(database.knex, raw(`select ${line} as line from ${name} t`));
     found[name] = rows.map(({ line }) => line).sort();
   }
   for await (const key of files.list()) {
@@ -172,12 +179,52 @@ test('a backup made during writes holds each of them whole or not at all', async
 
   const target = await open(createTestDatabase());
   await restore(target, during);
-  const [counts] = await query<{ workouts; bests; newest; version }>(
+  const [counts] = await query<{ workouts; bests }>(
     target.database.knex,
-    sql`select count(*) as workouts, max(version) as newest,
-          (select count(*) from workout_bests where user_id = ${lifter.id}) as bests,
-          (select history_version from users where id = ${lifter.id}) as version
+    sql`select count(*) as workouts,
+          (select count(*) from workout_bests where user_id = ${lifter.id}) as bests
         from workouts where user_id = ${lifter.id}`,
   );
-  expect([counts.bests, counts.version]).toEqual([counts.workouts, counts.newest]);
+  expect(counts.workouts).toBeGreaterThan(0);
+  expect(counts.bests).toBe(counts.workouts);
+});
+
+test('a device learns of a restore, misses nothing after it, and can put back what was lost', async () => {
+  const lifter = await server.signUp();
+  const template = await putTemplate(lifter);
+  const earlier = join(scratchDirectory(), 'earlier.tar');
+  await backUp(server.context, earlier);
+  const lost = await logWorkout(lifter, { squat: '100x5' });
+  const { version: since, wasRestored } = await lifter.call(changesApi.get, { query: {} });
+  expect(wasRestored).toBe(false);
+
+  const database = await createTestDatabase();
+  const stores = await openStores(readSettings(database.settings));
+  await restore(stores, earlier).finally(stores.database.close);
+  const restored = await startTestServer({ database });
+  onTestFinished(restored.stop);
+  const device = new TestClient(restored.url, lifter.accessToken);
+  // More writes than were lost, which a plain count of versions would not notice.
+  const later = [
+    await logWorkout(device, { squat: '60x5' }),
+    await logWorkout(device, { squat: '70x5' }),
+  ];
+
+  const changes = await device.call(changesApi.get, { query: { since } });
+  expect(changes).toMatchObject({ wasRestored: true, bodyweights: [] });
+  expect(changes.workouts.map(({ id }) => id)).toEqual(later.map(({ id }) => id));
+  expect(await device.call(changesApi.get, { query: { since: changes.version } })).toMatchObject({
+    wasRestored: false,
+    workouts: [],
+  });
+
+  const putBack = [
+    await device.call(workoutApi.put, {
+      params: lost,
+      body: { ...workoutOf({ squat: '100x5' }), revision: 2 },
+    }),
+    await device.call(templateApi.put, { params: template, body: { ...template, revision: 2 } }),
+    await putTemplate(device, { id: template.id }),
+  ];
+  expect(putBack.map(({ revision }) => revision)).toEqual([3, 3, 4]);
 });

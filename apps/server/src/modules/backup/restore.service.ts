@@ -9,6 +9,7 @@ import type { Stores } from '../../context';
 import { appliedNames, migrate, type Migration } from '../../db/migrate';
 import { migrations as releasedMigrations } from '../../db/migrations';
 import type { Db } from '../../db/sql';
+import { skipLostVersions } from '../sync/sync.service';
 import { contentOf, damaged, readArchive, type Entry } from './archive';
 import {
   findTables,
@@ -115,6 +116,7 @@ export async function restore(
       await refill(trx, tables, () => load(trx, tables));
       await setSequences(trx, manifest.sequences);
       await migrate(trx, migrations);
+      await skipLostVersions(trx, new Date());
     });
     return contents;
   } catch (error) {

@@ -1,4 +1,4 @@
-import type { Page } from '@social-gym/domain/api';
+import { everyItem, type Page } from '@social-gym/domain/api';
 import { EXPORT_FORMAT, type UnsentTraining } from '@social-gym/domain/transfer';
 
 import type { Context } from '../../context';
@@ -9,7 +9,7 @@ import { mediaLink } from '../media/media.links';
 import { getMe } from '../profile/profile.service';
 import { listRecords } from '../workouts/records.service';
 import { findSectionRows, sectionsOf } from './export.queries';
-import { allCustomExercises, allWorkouts, everyItem } from './training';
+import { allCustomExercises, allWorkouts } from './training';
 
 function itemsOf(context: Context, viewer: Viewer, section: Sql): AsyncIterable<unknown> {
   return everyItem(async ({ cursor = '', limit }): Promise<Page<unknown>> => {

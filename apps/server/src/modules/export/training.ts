@@ -1,21 +1,10 @@
-import { MAX_PAGE_SIZE, type Page } from '@social-gym/domain/api';
+import { everyItem } from '@social-gym/domain/api';
 import type { UnsentTraining } from '@social-gym/domain/transfer';
 import type { LoggedWorkout } from '@social-gym/domain/workout';
 
 import type { Db } from '../../db/sql';
 import { customExercisesOf, type CustomExercise } from '../exercises/exercises.service';
 import { listWorkouts } from '../workouts/workouts.service';
-
-/** Holds one page at a time, however long the list. */
-export async function* everyItem<Item>(
-  pageAt: (query: { cursor?: string; limit: number }) => Promise<Page<Item>>,
-): AsyncGenerator<Item> {
-  for (let cursor: string | null | undefined; cursor !== null;) {
-    const page = await pageAt({ cursor, limit: MAX_PAGE_SIZE });
-    yield* page.items;
-    cursor = page.nextCursor;
-  }
-}
 
 /** A device's unsent workouts first, in place of the server's copies, then the rest, newest first. */
 export async function* allWorkouts(

@@ -14,12 +14,14 @@ export interface TemplateRow extends Omit<Template, 'owner' | 'items'> {
   place: number;
 }
 
+export type TemplateToStore = TemplateInput & { id: string; sourceId?: string; revision?: number };
+
 /** As the index `templates_library` has it. */
 const place = sql`(case when t.owner_id is null then -2147483647 else -t.saves end)`;
 
 function selectTemplates(condition: Sql): Sql {
   return sql`select t.id, t.owner_id, t.name, t.description, t.items, t.public, t.hidden, t.saves,
-      t.source_id, ${place} as place,
+      t.source_id, t.revision, ${place} as place,
       case when u.id is not null then ${lifterCardColumn('u')} end as owner,
       (select json_agg(json_build_object('id', e.id, 'name', e.name,
                 'muscleGroup', e.muscle_group, 'equipment', e.equipment))
@@ -109,20 +111,21 @@ export async function countOwn(db: Db, userId: string): Promise<number> {
 export async function upsertTemplate(
   db: Db,
   ownerId: string | null,
-  template: TemplateInput & { id: string; sourceId?: string },
+  template: TemplateToStore,
 ): Promise<boolean> {
-  const { id, name, description, items, sourceId } = template;
+  const { id, name, description, items, sourceId, revision = 0 } = template;
   const customIds = items.map((item) => item.exerciseId).filter((each) => !catalogueExercise(each));
   const written = await execute(
     db,
     sql`insert into templates (id, owner_id, name, description, items, custom_exercise_ids, words,
-          public, source_id)
+          public, source_id, revision)
         values (${id}, ${ownerId}, ${name}, ${description}, ${json(items)}, ${customIds},
-          array_to_tsvector(${wordsOf(`${name} ${description}`)}), ${template.public}, ${sourceId})
+          array_to_tsvector(${wordsOf(`${name} ${description}`)}), ${template.public}, ${sourceId},
+          ${revision + 1})
         on conflict (id) do update
         set name = excluded.name, description = excluded.description, items = excluded.items,
             custom_exercise_ids = excluded.custom_exercise_ids, words = excluded.words,
-            public = excluded.public
+            public = excluded.public, revision = greatest(templates.revision + 1, excluded.revision)
         where templates.owner_id is not distinct from excluded.owner_id and not templates.deleted`,
   );
   return written > 0;

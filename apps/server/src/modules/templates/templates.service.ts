@@ -36,6 +36,7 @@ import {
   markDeleted,
   upsertTemplate,
   type TemplateRow,
+  type TemplateToStore,
 } from './templates.queries';
 import { wordsOf } from './words';
 
@@ -72,11 +73,7 @@ export async function library(
 }
 
 /** Under the lock on the lifter's row, so that the limit holds. */
-async function write(
-  trx: Db,
-  userId: string,
-  template: TemplateInput & { id: string; sourceId?: string },
-): Promise<TemplateRow> {
+async function write(trx: Db, userId: string, template: TemplateToStore): Promise<TemplateRow> {
   if (!(await upsertTemplate(trx, userId, template))) {
     if ((await findStored(trx, template.id))?.ownerId !== userId) throw notFound('template');
     throw new ApiError(409, 'template_deleted', 'This template was deleted on another device.');
@@ -93,7 +90,7 @@ export function putTemplate(
   db: Db,
   userId: string,
   id: string,
-  input: TemplateInput,
+  input: TemplateInput & { revision?: number },
 ): Promise<TemplateRow> {
   const exerciseIds = input.items.map(({ exerciseId }) => exerciseId);
   return db.transaction(async (trx) => {

@@ -142,7 +142,7 @@ export async function workoutChanges(
   db: Db,
   userId: string,
   askedSince: number,
-): Promise<Omit<HistoryChanges, 'exercises' | 'bodyweights'> & { since: number }> {
+): Promise<Omit<HistoryChanges, 'exercises' | 'bodyweights' | 'wasRestored'> & { since: number }> {
   // Read first: whatever commits after this gets a higher version and comes with the next pull.
   const upTo = await findHistoryVersion(db, userId);
   // A device is ahead of the server only after a backup was restored.
