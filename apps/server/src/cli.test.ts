@@ -144,9 +144,12 @@ test('what stops a start is said plainly, and never with a setting’s value', a
     await failureOf(['serve'], { DATABASE_URL: `postgres://me:hunter2@127.0.0.1:${port}/gym` }),
   ).toMatch(/^Could not open the database at DATABASE_URL: (?!.*hunter2).+$/);
   const elsewhere = { DATA_DIR: scratchDirectory(), DATABASE_URL: '' };
-  expect(await failureOf(['backup', join(elsewhere.DATA_DIR, 'gym.tar')], elsewhere)).toMatch(
-    /^There is no database in/,
-  );
+  for (const args of [
+    ['backup', join(elsewhere.DATA_DIR, 'gym.tar')],
+    ['moderator', 'me@example.com'],
+  ]) {
+    expect(await failureOf(args, elsewhere)).toMatch(/^There is no database in/);
+  }
 });
 
 test('the fullest log holds no password, token, e-mail, signature or text', async () => {

@@ -2,7 +2,7 @@
 import { Command } from 'commander';
 
 import { readSettings } from './config/settings';
-import { openContext } from './context';
+import { openContext, requireDatabase } from './context';
 import { addDemoCommand } from './demo/demo.command';
 import type { WithContext } from './feature';
 import { features } from './modules';
@@ -10,7 +10,9 @@ import { serveUntilStopped } from './server';
 import { version } from './version';
 
 const withContext: WithContext = async (work) => {
-  const context = await openContext(readSettings(process.env), features);
+  const settings = readSettings(process.env);
+  requireDatabase(settings);
+  const context = await openContext(settings, features);
   try {
     await work(context);
   } finally {

@@ -1,3 +1,4 @@
+import { existsSync } from 'node:fs';
 import { join } from 'node:path';
 
 import { pino, type Logger } from 'pino';
@@ -50,6 +51,14 @@ function openFiles(settings: Settings): FileStore {
     directory: join(settings.DATA_DIR, 'media'),
     s3: url ? { url, region, accessKeyId, secretAccessKey } : undefined,
   });
+}
+
+/** For commands, which would otherwise answer from a new, empty database in a mistyped folder. */
+export function requireDatabase({ DATABASE_URL, DATA_DIR }: Settings): void {
+  if (DATABASE_URL || existsSync(join(DATA_DIR, 'database'))) return;
+  throw new Error(
+    `There is no database in ${DATA_DIR}. Set DATA_DIR or DATABASE_URL, or start the server once.`,
+  );
 }
 
 /** The database and the files as they stand, before any migration. */

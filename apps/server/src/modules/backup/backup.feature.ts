@@ -1,8 +1,8 @@
 import { existsSync, statSync } from 'node:fs';
-import { dirname, join } from 'node:path';
+import { dirname } from 'node:path';
 
 import { readSettings, type Settings } from '../../config/settings';
-import { openStores, type Stores } from '../../context';
+import { openStores, requireDatabase, type Stores } from '../../context';
 import type { Feature } from '../../feature';
 import { backUp } from './backup.service';
 import type { Contents } from './manifest';
@@ -22,9 +22,7 @@ async function runBackup(file: string): Promise<void> {
   const settings = readSettings(process.env);
   if (existsSync(file)) throw new Error(`${file} exists already. Choose another name.`);
   if (!existsSync(dirname(file))) throw new Error(`There is no folder ${dirname(file)}.`);
-  if (!settings.DATABASE_URL && !existsSync(join(settings.DATA_DIR, 'database'))) {
-    throw new Error(`There is no database in ${settings.DATA_DIR}. Set DATA_DIR or DATABASE_URL.`);
-  }
+  requireDatabase(settings);
   console.log(`Wrote ${await transfer(settings, (stores) => backUp(stores, file))} to ${file}.`);
 }
 
