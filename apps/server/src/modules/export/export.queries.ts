@@ -1,5 +1,5 @@
 import { query, sql, type Db, type Sql } from '../../db/sql';
-import { seesLifter } from '../visibility/visibility';
+import { carriedTemplate, seesLifter } from '../visibility/visibility';
 
 /**
  * What a lifter stored besides their training. Each selects a unique, indexed `key`, by which it
@@ -24,7 +24,8 @@ export function sectionsOf(userId: string): Record<string, Sql> {
     templates: sql`select id as key, id, name, description, items, public, saves
       from templates where owner_id = ${userId} and not deleted`,
     messages: sql`select id as key, ${handleOf(sql`sender_id`)} as sender,
-        ${handleOf(sql`recipient_id`)} as recipient, text, template, sent_at, read_at
+        ${handleOf(sql`recipient_id`)} as recipient, text,
+        ${carriedTemplate('messages')} as template, sent_at, read_at
       from messages where sender_id = ${userId}
         or (recipient_id = ${userId} and ${handleOf(sql`sender_id`)} is not null)`,
     reports: sql`select id as key, target_type, target_id, reason, status, created_at

@@ -2,12 +2,10 @@ import type { Message } from '@social-gym/domain/message';
 
 import { empty, json, query, queryOne, sql, type Db } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
-import { isFollowing, seesLifter } from '../visibility/visibility';
+import { carriedTemplate, isFollowing, seesLifter } from '../visibility/visibility';
 
 const columns = sql`m.id, m.conversation_id, m.sender_id, m.recipient_id, m.text, m.template_id,
-  m.position, m.sent_at, m.read_at,
-  case when (select hidden from templates where id = m.template_id) is not true
-    then m.template end as template`;
+  m.position, m.sent_at, m.read_at, ${carriedTemplate('m')} as template`;
 
 export interface Correspondent {
   lifter: LifterCardRow;

@@ -4,6 +4,7 @@ import { messageApi, type Message, type MessageInput } from '@social-gym/domain/
 import { reportApi } from '@social-gym/domain/moderation';
 import { socialApi } from '@social-gym/domain/social';
 import { templateApi } from '@social-gym/domain/template';
+import { exportApi } from '@social-gym/domain/transfer';
 import { expect, test } from 'vitest';
 
 import { execute, sql } from '../../db/sql';
@@ -163,6 +164,8 @@ test('a card is saved as it was sent, by its two lifters only, until a moderator
   expect((await recipient.call(messageApi.thread, about(sender))).items).toMatchObject([
     { template: null },
   ]);
+  const file = await (await recipient.fetch(exportApi.get, { query: { format: 'json' } })).json();
+  expect(file.messages).toMatchObject([{ template: null }]);
   expect((await recipient.refusal(messageApi.saveTemplate, { params })).status).toBe(404);
   expect((await sender.refusal(messageApi.send, request(recipient, card.body))).code).toBe(
     'hidden',

@@ -1,8 +1,8 @@
 import type { ReportTarget } from '@social-gym/domain/moderation';
 
-import { execute, query, queryOne, sql, type Db, type Sql } from '../../db/sql';
+import { execute, query, sql, type Db, type Sql } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
-import { hasReported, seesLifter } from '../visibility/visibility';
+import { hasReported } from '../visibility/visibility';
 
 export function isOn({ type, id }: ReportTarget): Sql {
   return sql`target_type = ${type} and target_id = ${id}`;
@@ -27,17 +27,6 @@ export async function insertReport(
     sql`insert into reports (reporter_id, target_type, target_id, owner_id, reason, created_at)
         values (${reporterId}, ${target.type}, ${target.id}, ${ownerId}, ${reason}, ${now})
         on conflict do nothing`,
-  );
-}
-
-export function findVisibleLifter(
-  db: Db,
-  viewerId: string,
-  id: string,
-): Promise<{ ownerId: string } | undefined> {
-  return queryOne(
-    db,
-    sql`select u.id as owner_id from users u where u.id = ${id} and ${seesLifter(viewerId, 'u')}`,
   );
 }
 

@@ -4,7 +4,8 @@ import type { Context } from '../../context';
 import { invalid, notFound } from '../../http/errors';
 import type { Reportable } from '../../reportable';
 import { avatarUrl } from '../lifters/lifter-card';
-import { findLifters, findVisibleLifter, insertReport, isReportedBy } from './reports.queries';
+import { findVisibleLifter } from '../visibility/visible-lifter';
+import { findLifters, insertReport, isReportedBy } from './reports.queries';
 
 export function reportableOf({ features }: Context, type: ReportType): Reportable | undefined {
   return features.flatMap((each) => each.reportables ?? []).find((each) => each.type === type);
@@ -31,7 +32,8 @@ export async function report(
 
 export const reportableUser: Reportable = {
   type: 'user',
-  findVisible: findVisibleLifter,
+  findVisible: async (db, viewerId, id) =>
+    (await findVisibleLifter(db, viewerId, id)) && { ownerId: id },
   async preview(context, moderator, ids) {
     return (await findLifters(context.db, ids)).map(({ card }) => ({
       id: card.id,

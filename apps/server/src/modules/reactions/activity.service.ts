@@ -2,7 +2,7 @@ import { activityEvent, type Activity } from '@social-gym/domain/realtime';
 
 import type { Db } from '../../db/sql';
 import { announce, type Broadcast } from '../../realtime/broadcast';
-import { findVisibleActor } from './reactions.queries';
+import { findVisibleLifter } from '../visibility/visible-lifter';
 
 /** The actor's handle is read on delivery. */
 type Deed = Omit<Activity, 'actor'> & { actor: { id: string; handle?: string | null } };
@@ -11,7 +11,7 @@ export const activityBroadcast: Broadcast<Deed & { recipientId: string }> = {
   name: 'activity',
   async deliver({ db, sockets }, { recipientId, actor: { id }, kind, target }) {
     if (sockets.of(recipientId).length === 0) return;
-    const actor = await findVisibleActor(db, recipientId, id);
+    const actor = await findVisibleLifter(db, recipientId, id);
     if (actor) sockets.send(sockets.of(recipientId), activityEvent, { kind, actor, target });
   },
 };

@@ -1,7 +1,6 @@
 import type { Reactions, ReactionTarget } from '@social-gym/domain/reactions';
 
 import { execute, json, query, queryOne, raw, sql, type Db, type Sql } from '../../db/sql';
-import { seesLifter } from '../visibility/visibility';
 import { reactionColumns } from './reaction-columns';
 import { isAbout, visibleOwner, writeCounted, type ReactionKind } from './reaction-sql';
 
@@ -63,17 +62,6 @@ export function findReactions(
         from unnest(${viewerIds}::text[]) v (id),
              jsonb_to_recordset(${json(targets)}) t (type text, id text)
         where ${visibleOwner(viewer, type, id)} is not null`,
-  );
-}
-
-export function findVisibleActor(
-  db: Db,
-  viewerId: string,
-  actorId: string,
-): Promise<{ id: string; handle: string } | undefined> {
-  return queryOne(
-    db,
-    sql`select u.id, u.handle from users u where u.id = ${actorId} and ${seesLifter(viewerId, 'u')}`,
   );
 }
 

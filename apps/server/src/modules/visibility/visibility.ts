@@ -71,3 +71,10 @@ export function seesPublicTemplate(viewer: ViewerId, template: string, author: s
     and (${t}.owner_id is null or ${seesContentOf(viewer, author)})
     and not ${hasReported(viewer, 'template', sql`${t}.id`)})`;
 }
+
+/** The template in a message, or null while a moderator keeps its source hidden. */
+export function carriedTemplate(message: string): Sql {
+  const m = raw(message);
+  return sql`(case when (select hidden from templates where id = ${m}.template_id) is not true
+    then ${m}.template end)`;
+}
