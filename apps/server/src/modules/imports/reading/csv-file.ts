@@ -27,6 +27,9 @@ function exerciseIn(row: Row, name: string): FileExercise {
   };
 }
 
+const titleKey = (title: string): string =>
+  title.normalize('NFKC').toLowerCase().replace(/\.$/, '');
+
 /** A workout while its rows are still being gathered. */
 interface Gathering {
   workout: FileWorkout;
@@ -88,8 +91,7 @@ class CsvReading {
     const startedAt = this.dates.get(row.cell('start'));
     if (!startedAt)
       throw new SkippedRow(`“${row.cell('start').slice(0, 40)}” is not a date that we can read.`);
-    const key =
-      row.cell('workoutId') || `${startedAt}\n${row.cell('title').normalize('NFKC').toLowerCase()}`;
+    const key = row.cell('workoutId') || `${startedAt}\n${titleKey(row.cell('title'))}`;
     const gathering = this.gatherings.get(key) ?? {
       workout: this.workoutOf(row, startedAt),
       supersets: [],

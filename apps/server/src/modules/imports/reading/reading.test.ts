@@ -28,6 +28,19 @@ const strong = lines(
 const expected = ['2026-03-17 deadlift 62.5x5', '2026-03-17 deadlift 140x3'];
 
 describe('layouts', () => {
+  test.each(['Heavy.', 'HEAVY', ' Heavy '])(
+    'a row titled %j stays in its workout',
+    async (title) => {
+      const file = await read(strong.replace('Heavy', title));
+      expect([file.workouts.length, setsOf(file)]).toEqual([1, expected]);
+    },
+  );
+
+  test('a weight out of range is skipped with the range in its unit', async () => {
+    const { skipped } = await read(strong.replace(',140,', ',1400,'), { unit: 'lb' });
+    expect(skipped[0].reason).toBe('Weight must be 0–1,102.31 lb. This row has “1400”.');
+  });
+
   test('Strong keeps kinds, rest, RPE and notes, in local time, and lists what it skips', async () => {
     expect(await read(strong)).toMatchObject({
       workouts: [
