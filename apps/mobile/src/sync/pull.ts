@@ -1,5 +1,4 @@
 import { changesApi } from '@social-gym/domain/history';
-import { create } from 'zustand';
 
 import { call } from '@/data/api';
 import { createSavedStore } from '@/data/saved-store';
@@ -23,8 +22,6 @@ export const usePullProgress = createSavedStore<PullProgress>('pull', {
   isComplete: false,
   lossSeenAt: null,
 });
-
-export const useIsPulling = create<boolean>(() => false);
 
 let lastPull: Promise<unknown> = Promise.resolve();
 
@@ -57,10 +54,7 @@ async function pull(storage: UserStorage): Promise<void> {
 /** Brings what changed on the server since the last pull. Pulls run one after another. */
 export async function pullHistory(): Promise<void> {
   const storage = userStorage();
-  const done = lastPull.then(() => {
-    useIsPulling.setState(true);
-    return pull(storage).finally(() => useIsPulling.setState(false));
-  });
+  const done = lastPull.then(() => pull(storage));
   lastPull = done.catch(() => {});
   await done;
 }

@@ -115,7 +115,7 @@ export const accountApi = {
   }),
 };
 
-export const aboutSchema = z.object({
+const aboutSchema = z.object({
   version: z.string(),
   /** How to reach the operator. */
   contact: z.string().nullable(),

@@ -6,12 +6,12 @@ import type { Lift } from '../workout/sets';
 /** How many lifters of one board hold each score (an e1RM in tenths of a kg), best first. */
 export type Tally = readonly (readonly [score: number, lifters: number])[];
 
-export const DISTRIBUTION_BARS = 14;
+const DISTRIBUTION_BARS = 14;
 
 /** The share at each end that joins the outermost bar, so a few giants do not flatten the rest. */
 const OUTLIERS = 0.005;
 
-export function liftersAbove(tally: Tally, score: number): number {
+function liftersAbove(tally: Tally, score: number): number {
   let count = 0;
   for (const [held, lifters] of tally) {
     if (held <= score) break;

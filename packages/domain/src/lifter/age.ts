@@ -1,4 +1,4 @@
-export const MINIMUM_AGE = 13;
+const MINIMUM_AGE = 13;
 export const ADULT_AGE = 18;
 
 /** Completed years on a plain date. A 29 February birthday advances on 1 March in other years. */

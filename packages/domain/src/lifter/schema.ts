@@ -5,7 +5,7 @@ import { subscriptionSchema } from '../subscription/status';
 import { timeZoneSchema } from '../time';
 import { unitSchema } from '../weight/units';
 
-export const genderSchema = z.enum(
+const genderSchema = z.enum(
   ['male', 'female', 'undisclosed'],
   'Gender must be male, female or undisclosed.',
 );
@@ -18,7 +18,7 @@ export const privacySchema = z.enum(
 export type Privacy = z.output<typeof privacySchema>;
 
 const HANDLE_RULE = 'Handle must be 3–20 of a–z, 0–9 and _.';
-export const handleSchema = z
+const handleSchema = z
   .string(HANDLE_RULE)
   .trim()
   .toLowerCase()

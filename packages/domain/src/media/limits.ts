@@ -5,7 +5,7 @@ const MEGAPIXEL = 1_000_000;
 
 /** All limits are inclusive. */
 export const MAX_MEDIA_BYTES: Record<MediaType, number> = { photo: 10 * MB, video: 100 * MB };
-export const MAX_MEDIA_PIXELS = 50 * MEGAPIXEL;
+const MAX_MEDIA_PIXELS = 50 * MEGAPIXEL;
 export const MAX_VIDEO_SECONDS = 60;
 
 /** The longer side, in pixels, at which pictures are kept. */

@@ -5,10 +5,10 @@ import { lifterCardSchema } from '../lifter';
 import type { ClientEvent, ServerEvent } from '../realtime';
 import { templateSchema, templateSnapshotSchema } from '../template';
 
-export const MAX_MESSAGE_LENGTH = 2000;
+const MAX_MESSAGE_LENGTH = 2000;
 export const messageTextSchema = textSchema('A message', MAX_MESSAGE_LENGTH, 1);
 
-export const messageInputSchema = z
+const messageInputSchema = z
   .object({
     recipientId: idSchema,
     text: messageTextSchema.optional(),
@@ -21,7 +21,7 @@ export const messageInputSchema = z
   });
 export type MessageInput = z.output<typeof messageInputSchema>;
 
-export const messageSchema = z.object({
+const messageSchema = z.object({
   id: z.string(),
   conversationId: z.string(),
   senderId: z.string(),

@@ -4,7 +4,7 @@ import { endpoint, idParams, pageOf, pageQuery } from '../api';
 import { lifterCardSchema } from '../lifter';
 import { reportTargetFields, type ReportType } from './reports';
 
-export const decisionSchema = z.enum(
+const decisionSchema = z.enum(
   ['hide', 'dismiss', 'approve', 'strike', 'ban'],
   'decision must be hide, dismiss, approve, strike or ban.',
 );
@@ -23,7 +23,7 @@ export function decisionsOn(subject: {
 }
 
 /** Reported content as a moderator is shown it. With a video, the picture is its poster. */
-export const previewSchema = z.object({
+const previewSchema = z.object({
   text: z.string(),
   imageUrl: z.string().nullish(),
   videoUrl: z.string().nullish(),
@@ -40,7 +40,7 @@ const subjectSchema = z.object({
 export type Subject = z.output<typeof subjectSchema>;
 
 /** All the open reports on one target. */
-export const caseSchema = subjectSchema.extend({
+const caseSchema = subjectSchema.extend({
   reportCount: z.number(),
   /** The most frequent first. */
   reasons: z.array(z.object({ reason: z.string(), count: z.number() })),
@@ -52,7 +52,7 @@ export const caseSchema = subjectSchema.extend({
 export type Case = z.output<typeof caseSchema>;
 
 /** Handles are null for moderators whose account has gone. */
-export const logEntrySchema = subjectSchema.extend({
+const logEntrySchema = subjectSchema.extend({
   id: z.string(),
   decision: decisionSchema,
   moderatorHandle: z.string().nullable(),

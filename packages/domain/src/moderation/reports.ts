@@ -2,7 +2,7 @@ import { z } from 'zod';
 
 import { endpoint, textSchema } from '../api';
 
-export const reportTypeSchema = z.enum(
+const reportTypeSchema = z.enum(
   ['post', 'comment', 'template', 'user', 'lift'],
   'targetType must be post, comment, template, user or lift.',
 );

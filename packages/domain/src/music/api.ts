@@ -3,13 +3,13 @@ import { z } from 'zod';
 import { endpoint, idParams, pageOf, pageQuery } from '../api';
 import { GENRES } from './genres';
 
-export const genreSchema = z.enum(GENRES, `genre must be one of ${GENRES.join(', ')}.`);
+const genreSchema = z.enum(GENRES, `genre must be one of ${GENRES.join(', ')}.`);
 
 /** A track has its cover and one of the two sound files. */
-export const TRACK_FILES = ['audio.m4a', 'audio.mp3', 'art.webp'] as const;
+const TRACK_FILES = ['audio.m4a', 'audio.mp3', 'art.webp'] as const;
 export type TrackFile = (typeof TRACK_FILES)[number];
 
-export const trackSchema = z.object({
+const trackSchema = z.object({
   id: z.string(),
   title: z.string(),
   genre: genreSchema,

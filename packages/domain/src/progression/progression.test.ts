@@ -1,9 +1,8 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
 
-import { compareWithLastTime, lastWorkoutWith, matchRows, targetFor, verdictOf } from '.';
+import { compareWithLastTime, matchRows, targetFor, verdictOf } from '.';
 import { formatSets, toKg } from '../weight';
-import { doneSetsOf } from '../workout';
 
 const BARBELL = { equipment: 'barbell', unit: 'kg' };
 const ASSISTED = { equipment: 'assisted', unit: 'kg' };
@@ -28,26 +27,6 @@ const anyGauge = fc.record({
 });
 
 describe('last time', () => {
-  const workout = (day, exerciseId, text) => ({
-    id: `w${day}`,
-    finishedAt: `2026-02-0${day}T18:00:00.000Z`,
-    templateId: `template-${day}`,
-    exercises: [{ exerciseId, sets: sets(text) }],
-  });
-  const history = [
-    workout(4, 'bench-press', '?90x5'),
-    workout(2, 'bench-press', '80x8 ?80x8 80x7'),
-    workout(1, 'bench-press', '75x5'),
-    workout(3, 'squat', '100x5'),
-  ];
-
-  it('is the latest workout with a done set, whatever its template', () => {
-    const last = lastWorkoutWith(history, 'bench-press');
-    expect(doneSetsOf(last.exercises, 'bench-press')).toEqual(sets('80x8 80x7'));
-    expect(lastWorkoutWith(history, 'bench-press', last).id).toBe('w1');
-    expect(lastWorkoutWith(history, 'deadlift')).toBeNull();
-  });
-
   it('matches working rows and warm-ups apart', () => {
     const last = sets('w40x10 80x8 80x7 80x5');
     expect(matchRows(sets('0x1 0x1 0x1 0x1'), last)).toEqual([...last.slice(1), null]);

@@ -8,7 +8,7 @@ import { targetParams } from './target';
 export const MAX_COMMENT_LENGTH = 300;
 export const commentTextSchema = textSchema('A comment', MAX_COMMENT_LENGTH, 1);
 
-export const commentSchema = targetParams.extend({
+const commentSchema = targetParams.extend({
   id: z.string(),
   userId: z.string(),
   author: lifterCardSchema,

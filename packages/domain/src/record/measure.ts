@@ -1,7 +1,7 @@
 import type { Equipment } from '../exercise/schema';
 import type { EntryOf, TickedLift } from '../workout/sets';
 
-export const MAX_E1RM_REPS = 10;
+const MAX_E1RM_REPS = 10;
 
 export type EquipmentOf = (exerciseId: string) => Equipment | undefined;
 

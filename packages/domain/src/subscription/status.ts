@@ -3,7 +3,7 @@ import { z } from 'zod';
 import { DAY_MS } from '../time';
 
 export const TRIAL_DAYS = 7;
-export const GRACE_DAYS = 3;
+const GRACE_DAYS = 3;
 
 export const planSchema = z.enum(['monthly', 'annual'], 'plan must be monthly or annual.');
 export type Plan = z.output<typeof planSchema>;

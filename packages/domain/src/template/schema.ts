@@ -11,7 +11,7 @@ export const TEMPLATE_LIMITS = {
   perLifter: 200,
 } as const;
 
-export const templateItemSchema = z.object({
+const templateItemSchema = z.object({
   exerciseId: exerciseIdSchema,
   sets: wholeRangeSchema('Sets', 1, WORKOUT_LIMITS.sets),
   reps: repsSchema,

@@ -6,7 +6,7 @@ import { workoutInputSchema } from '../workout/schema';
 
 export const EXPORT_FORMAT = { format: 'social-gym', version: 1 } as const;
 
-export const exportFormatSchema = z.enum(['json', 'csv'], 'format must be json or csv.');
+const exportFormatSchema = z.enum(['json', 'csv'], 'format must be json or csv.');
 export type ExportFormat = z.output<typeof exportFormatSchema>;
 
 export const EXPORT_TYPES = { json: 'application/json', csv: 'text/csv' } as const;

@@ -12,7 +12,7 @@ export const LAYOUTS_READ =
   'Social Gym reads the CSV exports of Strong, Hevy and FitNotes, and its own CSV and JSON exports.';
 export const IMPORT_TOO_LARGE = `This file is over 30 MB. ${LAYOUTS_READ}`;
 
-export const dateOrderSchema = z.enum(
+const dateOrderSchema = z.enum(
   ['day-first', 'month-first'],
   'dateOrder must be day-first or month-first.',
 );

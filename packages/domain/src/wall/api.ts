@@ -9,7 +9,7 @@ import { reactionsSchema } from '../reactions';
 export const MAX_CAPTION_LENGTH = 300;
 export const captionSchema = textSchema('Caption', MAX_CAPTION_LENGTH);
 
-export const WALL_SCOPES = ['everyone', 'following', 'lifts'] as const;
+const WALL_SCOPES = ['everyone', 'following', 'lifts'] as const;
 export type WallScope = (typeof WALL_SCOPES)[number];
 
 /** The code of the 404 for a tag that names no done set of the author's. */
@@ -28,7 +28,7 @@ const taggedLiftSchema = z.object({
 });
 export type TaggedLift = z.output<typeof taggedLiftSchema>;
 
-export const postSchema = reactionsSchema.extend({
+const postSchema = reactionsSchema.extend({
   id: z.string(),
   userId: z.string(),
   author: lifterCardSchema,

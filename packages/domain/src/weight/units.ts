@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-export const KG_PER_LB = 0.45359237;
+const KG_PER_LB = 0.45359237;
 
 export const unitSchema = z.enum(['kg', 'lb'], 'unit must be kg or lb.');
 export type Unit = z.output<typeof unitSchema>;

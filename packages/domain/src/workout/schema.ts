@@ -24,7 +24,7 @@ export const WORKOUT_LIMITS = {
 export const SET_KINDS = ['normal', 'warmup', 'drop', 'failure'] as const;
 export type SetKind = (typeof SET_KINDS)[number];
 
-export const weightKgSchema = rangeSchema('Weight', 0, WORKOUT_LIMITS.weightKg, 'kg');
+const weightKgSchema = rangeSchema('Weight', 0, WORKOUT_LIMITS.weightKg, 'kg');
 export const repsSchema = wholeRangeSchema('Reps', 1, WORKOUT_LIMITS.reps);
 export const restSecSchema = wholeRangeSchema('Rest', 0, WORKOUT_LIMITS.restSec, 's');
 export const rpeSchema = rangeSchema('RPE', 1, 10);

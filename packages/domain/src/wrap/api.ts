@@ -5,7 +5,7 @@ import { WRAP_PERIODS } from './periods';
 
 export const TOP_LIFTS = 3;
 
-export const wrapSummarySchema = z.object({
+const wrapSummarySchema = z.object({
   id: z.string(),
   userId: z.string(),
   period: z.enum(WRAP_PERIODS),
@@ -19,7 +19,7 @@ export type WrapSummary = z.output<typeof wrapSummarySchema>;
 
 const exerciseSet = { exerciseId: z.string(), weightKg: z.number(), reps: z.number() };
 
-export const wrapSchema = wrapSummarySchema.extend({
+const wrapSchema = wrapSummarySchema.extend({
   /** The exercises with the best e1RMs. `value` is the e1RM in kg. */
   topLifts: z.array(z.object({ ...exerciseSet, value: z.number() })),
   /** The ids of the sets in `records`. */
