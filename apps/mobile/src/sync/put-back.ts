@@ -1,5 +1,6 @@
 import type { Exercise } from '@social-gym/domain/exercise';
 import { changesApi, workoutApi } from '@social-gym/domain/history';
+import { byFinish } from '@social-gym/domain/workout';
 
 import { call } from '@/data/api';
 import { isRefusal } from '@/data/api-failure';
@@ -61,6 +62,8 @@ async function workoutRepairs(storage: UserStorage, { revisions }: ServerCopy): 
   const lost = [...useConfirmedWorkouts.getState().byId.values()].filter(
     ({ id, revision }) => revision > (revisions.get(id) ?? 0),
   );
+  // Oldest first, so that the server never has to work later records out again.
+  lost.sort(byFinish);
   const resend = async (id: string): Promise<void> => {
     const mine = await storage.get<OwnWorkout>(workoutKey(id));
     if (!mine || !storage.isOpen) return;

@@ -50,6 +50,19 @@ describe('the schedule', () => {
     expect(await idsOf(berliner)).toEqual(['week-2026-03-23']);
   });
 
+  test('that week holds its first and its 167th hour, and not the minute after', async () => {
+    const lifter = await signUp({ timeZone: 'Europe/Berlin' });
+    const monday = Date.parse('2026-03-22T23:00:00Z');
+    for (const minutes of [-1, 0, 167 * 60 - 1, 167 * 60]) {
+      const at = new Date(monday + minutes * 60_000).toISOString();
+      server.clock.set(at);
+      await logWorkout(lifter, { squat: '100x5' }, { startedAt: at, finishedAt: at });
+    }
+    await sweptAt('2026-03-30T01:00:00Z', lifter);
+    const { workouts } = await wrapOf(lifter, 'week-2026-03-23');
+    expect(workouts.map(({ localDate }) => localDate)).toEqual(['2026-03-23', '2026-03-29']);
+  });
+
   test("23:00 UTC on New Year's Eve is January in Paris, and December has no wrap", async () => {
     const lifter = await signUp({ timeZone: 'Europe/Paris' });
     await train(lifter, '2024-12-31T23:50:00Z');
