@@ -21,3 +21,6 @@ export async function shareFile(shared: SharedFile): Promise<void> {
     if (error.name !== 'AbortError') download(file);
   });
 }
+
+/** A browser keeps no copy. */
+export async function clearSharedFiles(): Promise<void> {}

@@ -1,14 +1,19 @@
 import { meApi } from '@social-gym/domain/account';
+import { File } from 'expo-file-system';
+import { shareAsync } from 'expo-sharing';
 
 import { call } from '@/data/api';
 import { offlineCache, queryClient } from '@/data/query-client';
 import { http } from '@/data/transport';
 import { keyValue } from '@/services/key-value';
+import { shareFile } from '@/services/share-file';
 import { confirmWeighIns } from '@/sync/bodyweights';
 import { pullHistory } from '@/sync/pull';
 import { newDevice } from '@/testing/device';
 
 import { signIn, signOut } from './session';
+
+jest.mock('expo-sharing', () => ({ shareAsync: jest.fn() }));
 
 afterEach(() => jest.restoreAllMocks());
 
@@ -53,4 +58,13 @@ test('a save that failed for one lifter does not stop the next one’s history',
 
   await handOver(server);
   await expect(pullHistory()).resolves.toBeUndefined();
+});
+
+test('erasing an account removes the export that it shared', async () => {
+  await newDevice();
+  await shareFile({ name: 'export.json', mimeType: 'application/json', text: '{}' });
+  const [uri] = shareAsync.mock.lastCall;
+  expect(new File(uri).exists).toBe(true);
+  await signOut({ erase: true });
+  expect(new File(uri).exists).toBe(false);
 });

@@ -12,6 +12,7 @@ import { send } from '@/data/transport';
 import { setUserStorage, UserStorage } from '@/data/user-storage';
 import { draftFilesOf } from '@/services/draft-files';
 import { clearPictureCache } from '@/services/picture-cache';
+import { clearSharedFiles } from '@/services/share-file';
 import { claimStorage } from '@/services/single-window';
 import { trackFilesOf } from '@/services/track-files';
 import { openHistory } from '@/sync/confirmed-workouts';
@@ -95,6 +96,7 @@ async function eraseData(storage: UserStorage): Promise<void> {
     draftFilesOf(storage.userId).remove(() => true),
     trackFilesOf(storage.userId).erase(),
     clearPictureCache(),
+    clearSharedFiles(),
   ]);
 }
 
