@@ -107,6 +107,8 @@ export async function runImport(source: Source, onProgress: OnProgress): Promise
 }
 
 export async function undoImport(id: string): Promise<void> {
+  // The server spares only the edits that it has.
+  await drainOutbox();
   await call(importApi.undo, { params: { id } });
   await bringToDevice();
 }
