@@ -1,4 +1,4 @@
-import type { Endpoint } from '@social-gym/domain/api';
+import { everyItem, type Endpoint } from '@social-gym/domain/api';
 import { workoutApi } from '@social-gym/domain/history';
 import { commentApi } from '@social-gym/domain/reactions';
 import { socialApi } from '@social-gym/domain/social';
@@ -54,12 +54,9 @@ export class Phone {
       .map(({ params }) => params.id);
 
     const kept = [];
-    let cursor: string | undefined;
-    do {
-      const page = await lifter.call(workoutApi.list, { query: { cursor, limit: 100 } });
-      kept.push(...page.items.map(({ id, revision }) => `${id}, revision ${revision}`));
-      cursor = page.nextCursor ?? undefined;
-    } while (cursor);
+    for await (const each of everyItem((query) => lifter.call(workoutApi.list, { query }))) {
+      kept.push(`${each.id}, revision ${each.revision}`);
+    }
     expect(kept.sort()).toEqual(ids.map((id) => `${id}, revision 1`).sort());
 
     for (const id of ids) {

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 
-import { endpoint, textSchema } from '../api';
+import { endpoint, idSchema, textSchema } from '../api';
 
 const reportTypeSchema = z.enum(
   ['post', 'comment', 'template', 'user', 'lift'],
@@ -13,13 +13,7 @@ export interface ReportTarget {
   id: string;
 }
 
-const TARGET_ID_RULE = 'targetId must be 1–200 letters, digits, or any of _ - : . /';
-
-/** Wider than an id, since a lift is named by several. */
-export const reportTargetFields = {
-  targetType: reportTypeSchema,
-  targetId: z.string(TARGET_ID_RULE).regex(/^[\w:./-]{1,200}$/, TARGET_ID_RULE),
-};
+export const reportTargetFields = { targetType: reportTypeSchema, targetId: idSchema };
 
 export const reportApi = {
   post: endpoint({

@@ -72,7 +72,7 @@ describe('reports', () => {
     await author.call(meApi.patch, { body: { privacy: 'followers' } });
     const missing = ['post', 'comment', 'template', 'user', 'lift'].map((type) => ({
       type,
-      id: 'x',
+      id: 'no-such-thing',
     }));
     for (const target of [post, own, ...missing]) expect(await statusFor(other, target)).toBe(404);
     expect(await openCases(moderator)).toEqual([]);
