@@ -83,6 +83,24 @@ test.runIf(process.env.TEST_DATABASE_URL)(
   },
 );
 
+test.runIf(process.env.TEST_DATABASE_URL)(
+  'several processes share the port, and end together when one dies',
+  async () => {
+    const server = await serve({ ...(await instance()), PROCESSES: '3', LOG_LEVEL: 'info' });
+    // Each new connection goes to the next process, which logs its id.
+    for (let n = 0; n < 6; n += 1) {
+      const asking = request(`${server.url}/api/health`, { agent: false }).end();
+      expect((await once(asking, 'response'))[0].resume().statusCode).toBe(204);
+    }
+    const pidsOf = () => new Set(server.output.match(/(?<="pid":)\d+(?=.*"reqId")/g));
+    await expect.poll(() => pidsOf().size).toBe(3);
+
+    process.kill(Number([...pidsOf()][0]), 'SIGKILL');
+    expect(await server.exited).toBe(1);
+    await expect(fetch(`${server.url}/api/health`)).rejects.toThrow();
+  },
+);
+
 test.each(['SIGINT', 'SIGTERM'] as const)('%s lets a save finish, then exits', async (signal) => {
   const server = await serve(await instance());
   const lifter = await register(server.url);

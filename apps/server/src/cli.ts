@@ -6,7 +6,7 @@ import { openContext, requireDatabase } from './context';
 import { addDemoCommand } from './demo/demo.command';
 import type { WithContext } from './feature';
 import { features } from './modules';
-import { serveUntilStopped } from './server';
+import { serve } from './processes';
 import { version } from './version';
 
 const withContext: WithContext = async (work) => {
@@ -24,7 +24,7 @@ const program = new Command('social-gym').version(version);
 program
   .command('serve')
   .description('serve the API and the browser app')
-  .action(async () => serveUntilStopped(await openContext(readSettings(process.env), features)));
+  .action(() => serve(readSettings(process.env), features));
 addDemoCommand(program);
 for (const feature of features) feature.commands?.(program, withContext);
 

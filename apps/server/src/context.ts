@@ -69,6 +69,7 @@ export async function openStores(settings: Settings): Promise<Stores> {
   const database = await openDatabase({
     url: settings.DATABASE_URL,
     directory: join(settings.DATA_DIR, 'database'),
+    processes: settings.PROCESSES,
     onError: (err) => log.error({ err }, 'Database connection failed'),
   });
   return { settings, log, database, files: openFiles(settings) };

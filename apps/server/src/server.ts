@@ -57,7 +57,7 @@ export async function startServer(context: Context): Promise<RunningServer> {
   return { url: publicUrl ?? `http://${name}:${(app.server.address() as AddressInfo).port}`, stop };
 }
 
-function toldToEnd(): Promise<unknown> {
+export function toldToEnd(): Promise<unknown> {
   return new Promise((resolve) => {
     process.on('SIGINT', resolve).on('SIGTERM', resolve);
     // npm passes SIGTERM only to its shell, which may die of it and leave this process behind.
@@ -67,11 +67,18 @@ function toldToEnd(): Promise<unknown> {
   });
 }
 
+export function announceRunning(url: string): void {
+  console.log(`Social Gym is running at ${url}`);
+}
+
 /** Serves until the process is told to end. */
-export async function serveUntilStopped(context: Context): Promise<void> {
+export async function serveUntilStopped(
+  context: Context,
+  onServing: (url: string) => void = announceRunning,
+): Promise<void> {
   const server = await startServer(context);
   const ending = toldToEnd();
-  console.log(`Social Gym is running at ${server.url}`);
+  onServing(server.url);
   await ending;
   await server.stop();
 }

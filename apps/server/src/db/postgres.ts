@@ -6,10 +6,16 @@ import { listenStatement, Subscriptions } from './subscriptions';
 /** Each running server keeps one connection under this name. */
 export const LISTENER_NAME = 'social-gym listener';
 
+/** Shared out among a server's processes. */
 const POOL_SIZE = 20;
+const SMALLEST_POOL = 5;
 const RECONNECT_MS = 1000;
 
-export async function openPostgres(url: string, onError: ErrorHandler): Promise<Database> {
+export async function openPostgres(
+  url: string,
+  processes: number,
+  onError: ErrorHandler,
+): Promise<Database> {
   const connection: pg.ClientConfig = {
     connectionString: url,
     connectionTimeoutMillis: 10_000,
@@ -20,7 +26,7 @@ export async function openPostgres(url: string, onError: ErrorHandler): Promise<
   let isOpen = false;
   const knex = createPool({
     connection: () => Promise.resolve(connection),
-    size: POOL_SIZE,
+    size: Math.max(SMALLEST_POOL, Math.floor(POOL_SIZE / processes)),
     onError: (error) => isOpen && onError(error),
   });
   const listener = createListener(connection, onError);

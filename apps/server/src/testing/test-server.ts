@@ -59,7 +59,13 @@ async function startWithoutJobs(context: Context): Promise<RunningServer> {
 export async function startTestServer(options: TestServerOptions = {}): Promise<TestServer> {
   const { env, jobs, database = await createTestDatabase() } = options;
   const clock = new TestClock();
-  const settings = readSettings({ PORT: '0', RATE_LIMITS: 'off', ...database.settings, ...env });
+  const settings = readSettings({
+    PORT: '0',
+    PROCESSES: '1',
+    RATE_LIMITS: 'off',
+    ...database.settings,
+    ...env,
+  });
   const context = await openContext(settings, features, clock.now);
   const { url, stop } = await (jobs ? startServer(context) : startWithoutJobs(context));
 
