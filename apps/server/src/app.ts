@@ -1,13 +1,10 @@
 import multipart from '@fastify/multipart';
 import swagger from '@fastify/swagger';
 import Fastify, { type FastifyBaseLogger, type FastifyInstance } from 'fastify';
-import {
-  jsonSchemaTransform,
-  serializerCompiler,
-  validatorCompiler,
-} from 'fastify-type-provider-zod';
+import { jsonSchemaTransform } from 'fastify-type-provider-zod';
 
 import type { Context } from './context';
+import { useCompiledSchemas } from './http/compiled-schemas';
 import { createRouter } from './http/router';
 import { serveWebApp } from './http/web-app';
 import { explainError, MAX_JSON_BYTES } from './middlewares/explain-error';
@@ -31,8 +28,7 @@ export async function buildApp(context: Context): Promise<FastifyInstance> {
     frameworkErrors: (error, request, reply) => app.errorHandler(error, request, reply),
   }) as FastifyInstance;
 
-  app.setValidatorCompiler(validatorCompiler);
-  app.setSerializerCompiler(serializerCompiler);
+  useCompiledSchemas(app);
   app.setErrorHandler((error, request, reply) => {
     const { status, body } = explainError(error, request.log);
     return reply.code(status).type('application/json').send(body);
