@@ -55,21 +55,6 @@ export async function samplePhoto(options: PhotoOptions = {}): Promise<Buffer> {
     .toBuffer();
 }
 
-/** The same picture at 96 × 64 with EXIF, encoded once with x265, since sharp cannot write HEIC. */
-export function sampleHeic(): Buffer {
-  return Buffer.from(
-    'AAAAGGZ0eXBoZWljAAAAAG1pZjFoZWljAAABZ21ldGEAAAAAAAAAIWhkbHIAAAAAAAAAAHBpY3QAAAAAAAAA' +
-      'AAAAAAAAAAAADnBpdG0AAAAAAAEAAAAsaWxvYwAAAABEAAACAAEAAAABAAABhwAAAC8AAgAAAAEAAAG2AAAA' +
-      'LgAAADhpaW5mAAAAAAACAAAAFWluZmUCAAAAAAEAAGh2YzEAAAAAFWluZmUCAAABAAIAAEV4aWYAAAAArmlw' +
-      'cnAAAACRaXBjbwAAAHVodmNDAQFgAAAAkAAAAAAAHvAA/P34+AAADwOgAAEAGEABDAH//wFgAAADAJAAAAMA' +
-      'AAMAHpWYCaEAAQAoQgEBAWAAAAMAkAAAAwAAAwAeoDCBBZZWaSTK8BaAgAAAAwCAAAAMhKIAAQAHRAHBcrQi' +
-      'QAAAABRpc3BlAAAAAAAAAGAAAABAAAAAFWlwbWEAAAAAAAAAAQABAoECAAAAGmlyZWYAAAAAAAAADmNkc2MA' +
-      'AgABAAEAAABlbWRhdAAAACsoAa8dgAlmjzAf/jmD+UvC5p01zf8lB7hLX9GUeb+/91zv2sJPm1WKbjOAAAAA' +
-      'BkV4aWYAAE1NACoAAAAIAAEBDwACAAAACgAAABoAAAAAU2FtcGxlQ2FtAA==',
-    'base64',
-  );
-}
-
 export interface VideoOptions {
   /** MP4 and MOV hold H.264 and AAC; WebM holds VP8 and Opus. */
   format?: 'mp4' | 'mov' | 'webm';

@@ -10,7 +10,8 @@ import { beforeAll, describe, expect, onTestFinished, test, vi } from 'vitest';
 
 import { TestClient } from '../../testing/client';
 import { TEST_PASSWORD, type TestLifter } from '../../testing/lifters';
-import { lyingVideo, sampleHeic, samplePhoto, sampleVideo } from '../../testing/media-samples';
+import { lyingVideo, samplePhoto, sampleVideo } from '../../testing/media-samples';
+import { sampleHeic } from '../../testing/sample-heic';
 import { SAMPLE_DEVICE, SAMPLE_LOCATION } from '../../testing/media-samples';
 import { formOf, mediaOnDisk, postMedia, statusOf, upload } from '../../testing/posts';
 import { redCorner } from '../../testing/red-corner';

@@ -1,35 +1,37 @@
-import { readFile } from 'node:fs/promises';
+import { PHOTO_EDGE } from '@social-gym/domain/media';
+import sharp, { type Sharp } from 'sharp';
 
 import { damaged, enforceLimits } from './refusal';
+import type { MediaThreads } from './threads';
 import { isCutShort } from './truncation';
 
-export interface RgbaPixels {
-  width: number;
-  height: number;
-  data: Uint8ClampedArray;
+const MAX_JPEG_SEGMENT_BYTES = 0xffff;
+
+/** sharp reads a colour profile only from a file, so the pixels go through a JPEG that holds it. */
+async function withProfile(image: Sharp, profile: Buffer): Promise<Sharp> {
+  const segment = Buffer.concat([Buffer.from('..ICC_PROFILE\0\x01\x01', 'latin1'), profile]);
+  if (segment.length > MAX_JPEG_SEGMENT_BYTES) return image;
+  segment.writeUInt16BE(segment.length);
+  const jpeg = await image
+    .resize(PHOTO_EDGE, PHOTO_EDGE, { fit: 'inside', withoutEnlargement: true })
+    .flatten({ background: '#FFFFFF' })
+    .jpeg({ quality: 98, chromaSubsampling: '4:4:4', optimiseCoding: false })
+    .toBuffer();
+  const [start, rest] = [jpeg.subarray(0, 2), jpeg.subarray(2)];
+  return sharp(Buffer.concat([start, Buffer.from([0xff, 0xe2]), segment, rest]));
 }
 
-/** What `decode.all` returns. The package's published types leave out the sizes and `dispose`. */
-interface HeicImages extends Array<{
-  width: number;
-  height: number;
-  decode(): Promise<RgbaPixels>;
-}> {
-  dispose(): void;
-}
-
-/** sharp's own build has no HEVC decoder. The pixels come out upright. */
-export async function decodeHeic(path: string): Promise<RgbaPixels> {
+/** sharp's own build reads a HEIC's header, but has no decoder for its pixels. */
+export async function openHeic(path: string, threads: MediaThreads): Promise<Sharp> {
   if (await isCutShort(path, 'heic')) throw damaged('photo');
-  // Loaded on demand: a thread that only remuxes videos need not compile the decoder.
-  const { default: decode } = await import('heic-decode');
-  const images = (await decode.all({ buffer: await readFile(path) })) as HeicImages;
-  try {
-    const [image] = images;
-    if (!image) throw damaged('photo');
-    enforceLimits({ mediaType: 'photo', width: image.width, height: image.height });
-    return await image.decode();
-  } finally {
-    images.dispose();
-  }
+  const { width, height, icc } = await sharp(path, { limitInputPixels: false })
+    .metadata()
+    .catch(() => Promise.reject(damaged('photo')));
+  enforceLimits({ mediaType: 'photo', width, height });
+
+  const rgba = new Uint8Array(new SharedArrayBuffer(width * height * 4));
+  const nextTile = new Int32Array(new SharedArrayBuffer(4));
+  await threads.decodeHeic({ path, width, height, rgba, nextTile });
+  const image = sharp(rgba, { raw: { width, height, channels: 4 } });
+  return icc ? withProfile(image, icc) : image;
 }

@@ -1,9 +1,8 @@
 import type { MediaType } from '@social-gym/domain/media';
-import { Logging, LogLevel } from 'mediabunny';
 
-import { decodeHeic, type RgbaPixels } from './heic';
+import type { HeicTask } from './heic-tiles';
 import { blameFile, MediaRefusal, type RefusalReason } from './refusal';
-import { type RemuxedVideo, type RemuxTask, remuxVideo } from './remux';
+import type { RemuxedVideo, RemuxTask } from './remux';
 
 /** An error loses its class and its code between threads, so failures travel as data. */
 export type Outcome<T> =
@@ -11,16 +10,15 @@ export type Outcome<T> =
   | { refusal: RefusalReason }
   | { failure: Pick<NodeJS.ErrnoException, 'code' | 'message' | 'syscall'> };
 
-// The demuxer and the HEIC decoder print their complaints, which would break up the JSON log.
-Logging.level = LogLevel.Silent;
-console.log = () => undefined;
-
-export function video(task: RemuxTask): Promise<Outcome<RemuxedVideo>> {
+// A thread starts while an upload waits, so it loads only the library that the upload needs.
+export async function video(task: RemuxTask): Promise<Outcome<RemuxedVideo>> {
+  const { remuxVideo } = await import('./remux');
   return outcomeOf(remuxVideo(task), 'video');
 }
 
-export function heic(path: string): Promise<Outcome<RgbaPixels>> {
-  return outcomeOf(decodeHeic(path), 'photo');
+export async function heic(task: HeicTask): Promise<Outcome<void>> {
+  const { decodeTiles } = await import('./heic-tiles');
+  return outcomeOf(decodeTiles(task), 'photo');
 }
 
 async function outcomeOf<T>(work: Promise<T>, mediaType: MediaType): Promise<Outcome<T>> {

@@ -4,7 +4,6 @@ import { POSTER_EDGE } from '@social-gym/domain/media';
 import sharp, { type Sharp } from 'sharp';
 import { rgbaToThumbHash } from 'thumbhash';
 
-import type { RgbaPixels } from './heic';
 import type { NewPath } from './output-files';
 import { blameFile, enforceLimits, MediaRefusal, TIMED_OUT } from './refusal';
 
@@ -39,10 +38,6 @@ export async function openImage(path: string): Promise<Sharp> {
   const { width, height } = await image.metadata().catch(refuse);
   enforceLimits({ mediaType: 'photo', width, height });
   return image.autoOrient();
-}
-
-export function openPixels({ data, width, height }: RgbaPixels): Sharp {
-  return sharp(data, { raw: { width, height, channels: 4 } });
 }
 
 /** The app's navy with a barbell, in the shape of the video. */

@@ -10,10 +10,10 @@ import {
   lyingVideo,
   SAMPLE_DEVICE,
   SAMPLE_LOCATION,
-  sampleHeic,
   samplePhoto,
   sampleVideo,
 } from '../../../testing/media-samples';
+import { sampleHeic } from '../../../testing/sample-heic';
 import { redCorner } from '../../../testing/red-corner';
 import { scratchDirectory, scratchFile } from '../../../testing/scratch';
 import { withVideo } from './open-video';

@@ -1,11 +1,11 @@
 import { PHOTO_EDGE, POSTER_EDGE } from '@social-gym/domain/media';
 
+import { openHeic } from './heic';
 import { Lane } from './lane';
 import { type NewPath, withOutputFiles } from './output-files';
 import {
   drawPlainPoster,
   openImage,
-  openPixels,
   type Picture,
   PICTURE_CONTENT_TYPE,
   writePicture,
@@ -71,10 +71,7 @@ export function createMediaProcessor({ timeLimitMs = TIME_LIMIT_MS } = {}): Medi
     const format = await sniffFormat(filePath);
     if (!isVideo(format)) {
       const { path, ...photo } = await pictures.run(async () => {
-        const image =
-          format === 'heic'
-            ? openPixels(await threads.decodeHeic(filePath))
-            : await openImage(filePath);
+        const image = await (format === 'heic' ? openHeic(filePath, threads) : openImage(filePath));
         return writePicture(image, PHOTO_EDGE, newPath);
       });
       const contentType = PICTURE_CONTENT_TYPE;

@@ -1,6 +1,8 @@
 import {
   type Input,
   type InputAudioTrack,
+  Logging,
+  LogLevel,
   Mp4OutputFormat,
   Output,
   type OutputFormat,
@@ -12,6 +14,9 @@ import { withVideo } from './open-video';
 import { damaged, enforceLimits, MediaRefusal, NO_PICTURE, UNPLAYABLE_VIDEO } from './refusal';
 import { copyAudioTrack, copyVideoTrack, interleave } from './track-copy';
 import { isCutShort } from './truncation';
+
+// The demuxer prints its complaints, which would break up the JSON log.
+Logging.level = LogLevel.Silent;
 
 export interface RemuxTask {
   filePath: string;

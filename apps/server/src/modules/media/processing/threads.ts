@@ -1,14 +1,17 @@
+import { availableParallelism } from 'node:os';
+
 import type { MediaType } from '@social-gym/domain/media';
 import { Piscina } from 'piscina';
 
 import { workerFile } from '../../../paths';
-import type { RgbaPixels } from './heic';
+import type { HeicTask } from './heic-tiles';
 import type { Outcome } from './media.worker';
 import { damaged, MediaRefusal, TIMED_OUT } from './refusal';
 import type { RemuxedVideo, RemuxTask } from './remux';
 
 const IDLE_THREAD_MS = 60_000;
 const THREAD_HEAP_MB = 256;
+const HEIC_THREADS = 3;
 
 /** The work that would block the event loop. Threads start on demand and end when idle. */
 export class MediaThreads {
@@ -37,8 +40,10 @@ export class MediaThreads {
     return this.run('video', task, 'video');
   }
 
-  decodeHeic(path: string): Promise<RgbaPixels> {
-    return this.run('heic', path, 'photo');
+  /** One thread would take over a second for a phone's photo, which comes in tiles. */
+  async decodeHeic(task: HeicTask): Promise<void> {
+    const length = Math.min(HEIC_THREADS, availableParallelism());
+    await Promise.all(Array.from({ length }, () => this.run('heic', task, 'photo')));
   }
 
   close(): Promise<void> {
