@@ -64,7 +64,7 @@ test('the clocks render only themselves', async () => {
   expect(screen.getByText(/^1:01 · /)).toBeOnTheScreen();
 
   await tap('Complete set');
-  expect(await renderedBy(() => wait(1000))).toEqual(['1:29', 'rest', '−15', '+15', 'Skip']);
+  expect(await renderedBy(() => wait(1000))).toEqual(['1:29', 'rest']);
 });
 
 test('a stepper repeats for as long as it is held', async () => {

@@ -19,9 +19,9 @@ function everySecondOf(instant: number, onChange: () => void): () => void {
 }
 
 /** Negative before the instant. It is read from the clock, so a suspended app loses no time. */
-export function useSecondsSince(instant: number): number {
+export function useSecondsSince(instant: number, atMost = Infinity): number {
   return useSyncExternalStore(
     (onChange) => everySecondOf(instant, onChange),
-    () => Math.floor((Date.now() - instant) / 1000),
+    () => Math.min(atMost, Math.floor((Date.now() - instant) / 1000)),
   );
 }

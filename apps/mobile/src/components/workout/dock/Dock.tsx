@@ -14,16 +14,15 @@ import { SetControls } from './SetControls';
 export function Dock(): ReactElement | null {
   const styles = useStyles();
   const { bottom } = useSafeAreaInsets();
-  const { entryId, rest, hasLiveSets } = useDraft((draft) => ({
+  const { entryId, hasLiveSets } = useDraft((draft) => ({
     entryId: placeOf(draft, draft.currentSetId)?.entry.id,
-    rest: draft.rest,
     hasLiveSets: !draft.past && draft.entries.some(({ sets }) => sets.length > 0),
   }));
   if (!entryId && !hasLiveSets) return null;
   return (
     // The dock's own colour runs on under the home bar.
     <View style={[styles.dock, { marginBottom: -bottom, paddingBottom: bottom }]}>
-      {rest && <RestStrip rest={rest} />}
+      <RestStrip />
       {entryId ? (
         <SetControls entryId={entryId} />
       ) : (

@@ -1,19 +1,20 @@
 import { adjustRest, skipRest, type Rest } from '@social-gym/domain/draft';
 import { MINUS } from '@social-gym/domain/weight';
 import { WORKOUT_LIMITS } from '@social-gym/domain/workout';
-import type { ReactElement } from 'react';
+import type { ReactElement, ReactNode } from 'react';
 import { View } from 'react-native';
 
 import { formatClock } from '@/components/common/dates';
 import { Button, Icon, Row, Text } from '@/components/ui';
 import { makeStyles, radii, spacing } from '@/theme';
 
-import { useChange } from '../editor/editor';
+import { useChange, useDraft } from '../editor/editor';
 import { useSecondsSince } from '../useSecondsSince';
 
 const STEP_SEC = 15;
 /** How long the strip stays to say that the rest is over. */
 const LINGER_SEC = 5;
+const NO_REST: Rest = { setId: '', endsAt: 0, totalSec: 1 };
 
 function RestButtons({ canGrow }: { canGrow: boolean }): ReactElement {
   const change = useChange();
@@ -47,12 +48,11 @@ function RestButtons({ canGrow }: { canGrow: boolean }): ReactElement {
   );
 }
 
-export function RestStrip({ rest }: { rest: Rest }): ReactElement | null {
+function Countdown({ rest, children }: { rest: Rest; children: ReactNode }): ReactElement {
   const styles = useStyles();
-  const left = -useSecondsSince(rest.endsAt);
-  if (left <= -LINGER_SEC) return null;
+  const left = -useSecondsSince(rest.endsAt, LINGER_SEC);
   return (
-    <View style={styles.strip}>
+    <View style={[styles.strip, left === -LINGER_SEC && styles.hidden]}>
       <Row wrap gap="none" justify="space-between" style={styles.line}>
         <Row gap="xs">
           <Icon name="timer-outline" tone="accent" />
@@ -63,10 +63,21 @@ export function RestStrip({ rest }: { rest: Rest }): ReactElement | null {
             {left > 0 ? 'rest' : 'Rest is over'}
           </Text>
         </Row>
-        {left > 0 && <RestButtons canGrow={rest.totalSec + STEP_SEC <= WORKOUT_LIMITS.restSec} />}
+        <View style={left <= 0 && styles.hidden}>{children}</View>
       </Row>
       <View style={[styles.bar, { width: `${(100 * Math.max(0, left)) / rest.totalSec}%` }]} />
     </View>
+  );
+}
+
+/** It stays mounted between rests, so that a tick only has to show it. */
+export function RestStrip(): ReactElement {
+  const rest = useDraft((draft) => draft.rest) ?? NO_REST;
+  const canGrow = rest.totalSec + STEP_SEC <= WORKOUT_LIMITS.restSec;
+  return (
+    <Countdown rest={rest}>
+      <RestButtons canGrow={canGrow} />
+    </Countdown>
   );
 }
 
@@ -76,6 +87,7 @@ const useStyles = makeStyles((colors) => ({
     borderTopRightRadius: radii.hero,
     backgroundColor: colors.accentTint,
   },
+  hidden: { display: 'none' },
   line: { minHeight: 50, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   bar: { height: 3, maxWidth: '100%', backgroundColor: colors.action },
 }));
