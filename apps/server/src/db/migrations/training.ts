@@ -31,8 +31,9 @@ create table workouts (
   name text,
   note text,
   template_id ${ID},
-  -- Always read and written whole: [{id, exerciseId, note, superset, sets: [...]}].
-  exercises jsonb not null,
+  -- Always read and written whole: [{id, exerciseId, note, superset, sets: [...]}]. As jsonb,
+  -- turning it back into text would be most of the cost of reading it.
+  exercises json not null,
   custom_exercise_ids text[] collate "C" not null,
   volume_kg double precision not null,
   shared boolean not null,

@@ -3,7 +3,8 @@ import type { Reactions } from '@social-gym/domain/reactions';
 import { empty, query, sql, type Db, type Sql } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
 import { reactionColumns } from '../reactions/reaction-columns';
-import { seesContentOf, seesWorkout } from '../visibility/visibility';
+import { newestByFollowed } from '../visibility/followed';
+import { seesWorkout } from '../visibility/visibility';
 import { workoutColumns, type WorkoutRow } from '../workouts/workout-view';
 
 export type SharedWorkoutRow = WorkoutRow &
@@ -14,10 +15,9 @@ export interface Slice {
   limit: number;
 }
 
-function lastSharedBy(authorId: Sql | string, { before, limit }: Slice): Sql {
-  return sql`select id, first_shared_at from workouts where user_id = ${authorId} and shared
-    ${before ? sql`and (first_shared_at, id) < (${before[0]}, ${before[1]})` : empty}
-    order by first_shared_at desc, id desc limit ${limit}`;
+function sharedBy(authorId: Sql | string, { before }: Slice): Sql {
+  return sql`select id, first_shared_at as at from workouts where user_id = ${authorId} and shared
+    ${before ? sql`and (first_shared_at, id) < (${before[0]}, ${before[1]})` : empty}`;
 }
 
 /** `chosen` selects the ids. */
@@ -32,22 +32,9 @@ function findWorkouts(db: Db, viewerId: string, chosen: Sql): Promise<SharedWork
   );
 }
 
-/**
- * Only the authors with the newest workouts can reach a page, so it costs one index probe per
- * followed lifter, at any depth and however much they have shared.
- */
 export function findFeed(db: Db, viewerId: string, slice: Slice): Promise<SharedWorkoutRow[]> {
-  const authors = sql`
-    select u.id from follows f join users u on u.id = f.followee_id,
-      lateral (${lastSharedBy(sql`u.id`, { ...slice, limit: 1 })}) newest
-    where f.follower_id = ${viewerId} and f.accepted and ${seesContentOf(viewerId, 'u')}
-    order by newest.first_shared_at desc, newest.id desc limit ${slice.limit}`;
-  return findWorkouts(
-    db,
-    viewerId,
-    sql`select shared.id from (${authors}) author, lateral (${lastSharedBy(sql`author.id`, slice)}) shared
-        order by shared.first_shared_at desc, shared.id desc limit ${slice.limit}`,
-  );
+  const rowsBy = (authorId: Sql): Sql => sharedBy(authorId, slice);
+  return findWorkouts(db, viewerId, newestByFollowed(viewerId, rowsBy, slice.limit));
 }
 
 export function findSharedBy(
@@ -56,7 +43,8 @@ export function findSharedBy(
   userId: string,
   slice: Slice,
 ): Promise<SharedWorkoutRow[]> {
-  return findWorkouts(db, viewerId, lastSharedBy(userId, slice));
+  const newest = sql`${sharedBy(userId, slice)} order by at desc, id desc limit ${slice.limit}`;
+  return findWorkouts(db, viewerId, newest);
 }
 
 export async function findSharedWorkout(

@@ -75,7 +75,7 @@ export function findEvidence(
         u.handle is not null and not u.banned and u.deleted_at is null as is_active,
         to_json(array(
           select (select json_build_object('id', w.id, 'finishedAt', w.finished_at, 'sets',
-                    jsonb_path_query_array(w.exercises, '$[*] ? (@.exerciseId == $lift).sets[*]',
+                    jsonb_path_query_array(w.exercises::jsonb, '$[*] ? (@.exerciseId == $lift).sets[*]',
                                            jsonb_build_object('lift', l.lift)))
                   from workouts w where w.id = contender.workout_id)
           from (

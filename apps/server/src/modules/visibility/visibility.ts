@@ -50,11 +50,15 @@ export function seesWorkout(viewer: ViewerId, workout: string, author: string): 
     and ${seesContentOf(viewer, author)})`;
 }
 
-/** A hidden post stays visible to its author, who is told that it was removed. */
-export function seesPost(viewer: ViewerId, post: string, author: string): Sql {
+/** Given that the viewer sees its author's content. A hidden post stays visible to its author. */
+export function isPostShownTo(viewer: ViewerId, post: string): Sql {
   const p = raw(post);
   return sql`(not ${p}.deleted and (not ${p}.hidden or ${p}.user_id = ${viewer})
-    and ${seesContentOf(viewer, author)} and not ${hasReported(viewer, 'post', sql`${p}.id`)})`;
+    and not ${hasReported(viewer, 'post', sql`${p}.id`)})`;
+}
+
+export function seesPost(viewer: ViewerId, post: string, author: string): Sql {
+  return sql`(${isPostShownTo(viewer, post)} and ${seesContentOf(viewer, author)})`;
 }
 
 /** Given that the viewer sees what it is about. A followers-only lifter's comments show to all. */

@@ -6,7 +6,9 @@ import type { SetTag, WallScope } from '@social-gym/domain/wall';
 import { empty, execute, prepared, query, queryOne, sql, type Db, type Sql } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
 import { reactionColumns } from '../reactions/reaction-columns';
-import { seesLifter, seesPost } from '../visibility/visibility';
+import { newestByFollowed } from '../visibility/followed';
+import { isPostShownTo, seesLifter, seesPost } from '../visibility/visibility';
+import { setIn } from '../workouts/workout-view';
 
 export interface PostRow extends Reactions {
   id: string;
@@ -32,8 +34,7 @@ export interface PostRow extends Reactions {
 
 /** The done set with this id in the `workouts` row `w`, or null. */
 function doneSet(setId: string | Sql): Sql {
-  return sql`jsonb_path_query_first(w.exercises, '$[*].sets[*] ? (@.id == $id && @.done == true)',
-    jsonb_build_object('id', ${setId}::text))`;
+  return sql`jsonb_path_query_first(${setIn(sql`w.exercises`, setId)}, '$ ? (@.done == true)')`;
 }
 
 /** Fills in a few chosen posts. The tag is read from the workout itself, so it follows edits. */
@@ -53,7 +54,7 @@ function findPostRows(db: Db, viewerId: string, chosen: Sql): Promise<PostRow[]>
         join media m on m.id = p.media_id
         left join lateral (
           select ${doneSet(sql`p.set_id`)} as set,
-            jsonb_path_query_first(w.exercises, '$[*] ? (@.sets[*].id == $id).exerciseId',
+            jsonb_path_query_first(w.exercises::jsonb, '$[*] ? (@.sets[*].id == $id).exerciseId',
               jsonb_build_object('id', p.set_id)) #>> '{}' as exercise_id
           from workouts w where w.id = p.workout_id limit 1) t on true
         order by p.created_at desc, p.id desc`,
@@ -74,19 +75,18 @@ export interface PostSearch {
 
 export function findPosts(db: Db, viewerId: string, search: PostSearch): Promise<PostRow[]> {
   const { scope, userId, before, limit } = search;
-  const newestFirst = sql`order by p.created_at desc, p.id desc limit ${limit}`;
-  const matching = sql`${visiblePosts(viewerId)}
+  const matching = sql`
     ${before ? sql`and (p.created_at, p.id) < (${before[0]}, ${before[1]})` : empty}
     ${userId ? sql`and p.user_id = ${userId}` : empty}
     ${scope === 'lifts' ? sql`and p.workout_id is not null` : empty}`;
-  if (scope !== 'following') return findPostRows(db, viewerId, sql`${matching} ${newestFirst}`);
-  // Merges the newest of each followed lifter, rather than search the whole Wall for them.
+  const postsBy = (authorId: Sql): Sql => sql`select p.id, p.created_at as at from posts p
+    where p.user_id = ${authorId} and ${isPostShownTo(viewerId, 'p')} ${matching}`;
   return findPostRows(
     db,
     viewerId,
-    sql`select p.* from follows f,
-          lateral (${matching} and p.user_id = f.followee_id ${newestFirst}) p
-        where f.follower_id = ${viewerId} and f.accepted ${newestFirst}`,
+    scope === 'following'
+      ? sql`select p.* from (${newestByFollowed(viewerId, postsBy, limit)}) n join posts p using (id)`
+      : sql`${visiblePosts(viewerId)} ${matching} order by p.created_at desc, p.id desc limit ${limit}`,
   );
 }
 

@@ -1,6 +1,7 @@
 import type { DerivedRecord, ExerciseBests, Marks, RecordKind } from '@social-gym/domain/record';
 
 import { execute, json, prepared, query, sql, type Db, type Sql } from '../../db/sql';
+import { setIn } from './workout-view';
 
 /** The part of a history whose records may have changed. */
 export interface Span {
@@ -97,8 +98,7 @@ export function findCurrentRecords(
 ): Promise<CurrentRecordRow[]> {
   return query(
     db,
-    sql`select r.*, e.name as custom_name, jsonb_path_query_first(w.exercises,
-          '$[*].sets[*] ? (@.id == $id)', jsonb_build_object('id', r.set_id)) as set
+    sql`select r.*, e.name as custom_name, ${setIn(sql`w.exercises`, sql`r.set_id`)} as set
         from (select distinct on (exercise_id, kind) exercise_id, kind, tenths, workout_id, set_id, achieved_at
               from records where user_id = ${userId} and (exercise_id, kind) > (${exerciseId}, ${kind})
               order by exercise_id, kind, tenths desc limit ${limit}) r

@@ -26,6 +26,12 @@ export function workoutColumns(alias: string): Sql {
       from custom_exercises e where e.id = any(${w}.custom_exercise_ids)) end as custom_exercises`;
 }
 
+/** The set with this id, as jsonb, from a workout's `exercises` column. */
+export function setIn(exercises: Sql, setId: Sql | string): Sql {
+  return sql`jsonb_path_query_first(${exercises}::jsonb, '$[*].sets[*] ? (@.id == $id)',
+    jsonb_build_object('id', ${setId}::text))`;
+}
+
 export function toWorkout(row: WorkoutRow, viewerId: string): Workout {
   const isOwner = row.userId === viewerId;
   return {

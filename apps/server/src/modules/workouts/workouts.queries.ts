@@ -1,6 +1,6 @@
 import type { LoggedWorkout } from '@social-gym/domain/workout';
 
-import { empty, execute, json, prepared, query, queryOne, sql, type Db } from '../../db/sql';
+import { empty, execute, prepared, query, queryOne, sql, type Db } from '../../db/sql';
 import { seesWorkout } from '../visibility/visibility';
 import { workoutColumns, type WorkoutRow } from './workout-view';
 
@@ -50,10 +50,10 @@ export function upsertWorkouts(
         exercises, "customExerciseIds", "volumeKg", shared,
         case when shared then ${now}::timestamptz end, "importId", revision, "appliedWrites",
         history_version + 1 - row_number() over (order by "finishedAt" desc), deleted
-      from lifter, jsonb_to_recordset(${json(workouts)}) w (id text, "startedAt" timestamptz,
-        "finishedAt" timestamptz, "localDate" date, name text, note text, "templateId" text,
-        exercises jsonb, "customExerciseIds" text[], "volumeKg" float8, shared boolean,
-        "importId" text, revision integer, "appliedWrites" text[], deleted boolean)
+      from lifter, json_to_recordset(${JSON.stringify(workouts)}) w (id text,
+        "startedAt" timestamptz, "finishedAt" timestamptz, "localDate" date, name text, note text,
+        "templateId" text, exercises json, "customExerciseIds" text[], "volumeKg" float8,
+        shared boolean, "importId" text, revision integer, "appliedWrites" text[], deleted boolean)
       on conflict (id) do update set
         started_at = excluded.started_at, finished_at = excluded.finished_at,
         local_date = excluded.local_date, name = excluded.name, note = excluded.note,

@@ -1,6 +1,7 @@
 import { TOP_LIFTS, type Wrap, type WrapSummary } from '@social-gym/domain/wrap';
 
 import { empty, query, queryOne, sql, type Db, type Sql } from '../../db/sql';
+import { setIn } from '../workouts/workout-view';
 
 /** The workouts `w` that the wrap `p` covers. */
 const covered = sql`w.user_id = p.user_id and not w.deleted
@@ -13,10 +14,6 @@ const totals = sql`lateral (
   select sum(volume_kg::numeric) as total_volume_kg, count(*) as sessions,
     count(distinct local_date) as days_trained
   from workouts w where ${covered}) totals`;
-
-/** The set of that id as JSON, taken from a workout's exercises. */
-const setIn = (exercises: Sql, id: Sql): Sql =>
-  sql`jsonb_path_query_first(${exercises}, '$[*].sets[*] ? (@.id == $id)', jsonb_build_object('id', ${id}))`;
 
 export function findWraps(
   db: Db,
@@ -54,7 +51,7 @@ const recordSets = sql`
 
 const sessions = sql`
   select jsonb_build_object('id', w.id, 'name', name, 'localDate', local_date, 'volumeKg', volume_kg,
-    'exerciseIds', jsonb_path_query_array(exercises, '$[*].exerciseId'))
+    'exerciseIds', jsonb_path_query_array(exercises::jsonb, '$[*].exerciseId'))
   from workouts w where ${covered} order by local_date, finished_at, w.id`;
 
 /** One statement, so that the totals and the lists come from the same moment. */
