@@ -8,8 +8,9 @@ export interface HeicTask {
   /** Upright. */
   width: number;
   height: number;
+  channels: 3 | 4;
   /** These two lie in shared memory. */
-  rgba: Uint8Array;
+  pixels: Uint8Array;
   nextTile: Int32Array;
 }
 
@@ -23,7 +24,7 @@ interface Tile {
 // libheif's JavaScript wrapper decodes only whole pictures, so this calls its C API.
 const heif = createLibheif({ print: () => undefined, printErr: () => undefined });
 const COLORSPACE_RGB = 1;
-const CHROMA_RGBA = 11;
+const CHROMA_BY_CHANNELS = { 3: 10, 4: 11 };
 const CHANNEL_INTERLEAVED = 10;
 const errorPointer = heif._malloc(16);
 const resultPointer = heif._malloc(128);
@@ -35,13 +36,15 @@ function call(work: (error: number, result: number) => void): number[] {
   return [...heif.HEAPU32.subarray(resultPointer / 4, resultPointer / 4 + 9)];
 }
 
-function tilesOf(handle: number, { width, height }: HeicTask): Tile[] {
+function tilesOf(handle: number, { width, height, channels }: HeicTask): Tile[] {
+  const format = [COLORSPACE_RGB, CHROMA_BY_CHANNELS[channels], 0] as const;
   const uncropped =
     heif._heif_image_handle_get_ispe_width(handle) *
     heif._heif_image_handle_get_ispe_height(handle);
-  if (uncropped !== width * height || heif._heif_image_handle_has_alpha_channel(handle)) {
+  // Tiles are decoded without the picture's crop and transparency.
+  if (uncropped !== width * height || channels === 4) {
     const decode: Tile['decode'] = (error, image) =>
-      heif._heif_decode_image(error, handle, image, COLORSPACE_RGB, CHROMA_RGBA, 0);
+      heif._heif_decode_image(error, handle, image, ...format);
     return [{ left: 0, top: 0, decode }];
   }
 
@@ -53,7 +56,6 @@ function tilesOf(handle: number, { width, height }: HeicTask): Tile[] {
   const top = topOffset ? height - rows * tileHeight : 0;
   return Array.from({ length: columns * rows }, (_, index) => {
     const [x, y] = [index % columns, Math.floor(index / columns)];
-    const format = [COLORSPACE_RGB, CHROMA_RGBA, 0] as const;
     return {
       left: left + x * tileWidth,
       top: top + y * tileHeight,
@@ -63,7 +65,7 @@ function tilesOf(handle: number, { width, height }: HeicTask): Tile[] {
   });
 }
 
-function draw({ left, top, decode }: Tile, { rgba, width, height }: HeicTask): void {
+function draw({ left, top, decode }: Tile, { pixels, width, height, channels }: HeicTask): void {
   const [image = 0] = call(decode);
   const plane = heif._heif_image_get_plane_readonly(image, CHANNEL_INTERLEAVED, resultPointer);
   const stride: number = heif.HEAP32[resultPointer / 4];
@@ -71,8 +73,9 @@ function draw({ left, top, decode }: Tile, { rgba, width, height }: HeicTask): v
   const bottom = Math.min(height, top + heif._heif_image_get_height(image, CHANNEL_INTERLEAVED));
   const x = Math.max(0, left);
   for (let y = Math.max(0, top); y < bottom; y += 1) {
-    const start = plane + (y - top) * stride + (x - left) * 4;
-    rgba.set(heif.HEAPU8.subarray(start, start + (right - x) * 4), (y * width + x) * 4);
+    const start = plane + (y - top) * stride + (x - left) * channels;
+    const row = heif.HEAPU8.subarray(start, start + (right - x) * channels);
+    pixels.set(row, (y * width + x) * channels);
   }
   heif._heif_image_release(image);
 }

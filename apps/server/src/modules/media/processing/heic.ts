@@ -24,14 +24,15 @@ async function withProfile(image: Sharp, profile: Buffer): Promise<Sharp> {
 /** sharp's own build reads a HEIC's header, but has no decoder for its pixels. */
 export async function openHeic(path: string, threads: MediaThreads): Promise<Sharp> {
   if (await isCutShort(path, 'heic')) throw damaged('photo');
-  const { width, height, icc } = await sharp(path, { limitInputPixels: false })
+  const { width, height, hasAlpha, icc } = await sharp(path, { limitInputPixels: false })
     .metadata()
     .catch(() => Promise.reject(damaged('photo')));
   enforceLimits({ mediaType: 'photo', width, height });
 
-  const rgba = new Uint8Array(new SharedArrayBuffer(width * height * 4));
+  const raw = { width, height, channels: hasAlpha ? 4 : 3 } as const;
+  const pixels = new Uint8Array(new SharedArrayBuffer(width * height * raw.channels));
   const nextTile = new Int32Array(new SharedArrayBuffer(4));
-  await threads.decodeHeic({ path, width, height, rgba, nextTile });
-  const image = sharp(rgba, { raw: { width, height, channels: 4 } });
+  await threads.decodeHeic({ ...raw, path, pixels, nextTile });
+  const image = sharp(pixels, { raw });
   return icc ? withProfile(image, icc) : image;
 }

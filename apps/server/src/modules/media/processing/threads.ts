@@ -11,7 +11,7 @@ import type { RemuxedVideo, RemuxTask } from './remux';
 
 const IDLE_THREAD_MS = 60_000;
 const THREAD_HEAP_MB = 256;
-const HEIC_THREADS = 3;
+const HEIC_THREADS = 4;
 
 /** The work that would block the event loop. Threads start on demand and end when idle. */
 export class MediaThreads {
