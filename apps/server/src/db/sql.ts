@@ -26,6 +26,14 @@ export function json(value: unknown): Sql {
   return sql`${JSON.stringify(value)}::jsonb`;
 }
 
+/**
+ * A list parameter whose length the planner cannot see. Otherwise it plans a prepared statement
+ * afresh for each call, which takes longer than running it.
+ */
+export function textList(values: readonly string[]): Sql {
+  return sql`(select ${values}::text[])::text[]`;
+}
+
 /** The statement's rows, with column names in camelCase. Keys inside JSON stay as they are. */
 export async function query<Row>(db: Db, statement: Sql): Promise<Row[]> {
   const { fields, rows } = await run(db, statement);

@@ -3,11 +3,10 @@ import type { BoardChoice, Tally } from '@social-gym/domain/leaderboard';
 import type { Privacy } from '@social-gym/domain/lifter';
 import type { Lift } from '@social-gym/domain/workout';
 
-import { prepared, query, queryOne, raw, sql, type Db, type Sql } from '../../db/sql';
+import { prepared, query, queryOne, raw, sql, textList, type Db, type Sql } from '../../db/sql';
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
 import { hasReported, seesLifter, seesPost } from '../visibility/visibility';
 import { boardOf, cellsOf } from './cells';
-import { textList } from './text-list';
 
 /** A board as one lifter sees it. */
 export interface View extends BoardChoice {

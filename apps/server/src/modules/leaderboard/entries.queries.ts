@@ -8,9 +8,8 @@ import {
 } from '@social-gym/domain/leaderboard';
 import type { Gender, Privacy } from '@social-gym/domain/lifter';
 
-import { execute, json, prepared, query, sql, type Db, type Sql } from '../../db/sql';
+import { execute, json, prepared, query, sql, textList, type Db, type Sql } from '../../db/sql';
 import { boardsAround } from './cells';
-import { textList } from './text-list';
 
 /** Every pairing of these lifters with these lifts. */
 export interface Scope {

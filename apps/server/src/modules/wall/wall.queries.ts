@@ -7,7 +7,7 @@ import { empty, execute, prepared, query, queryOne, sql, type Db, type Sql } fro
 import { lifterCardColumn, type LifterCardRow } from '../lifters/lifter-card';
 import { reactionColumns } from '../reactions/reaction-columns';
 import { newestByFollowed } from '../visibility/followed';
-import { isPostShownTo, seesLifter, seesPost } from '../visibility/visibility';
+import { isPostShownTo, seesPost } from '../visibility/visibility';
 import { setIn } from '../workouts/workout-view';
 
 export interface PostRow extends Reactions {
@@ -102,11 +102,6 @@ export function findPostsToReview(db: Db, moderatorId: string, ids: string[]): P
     sql`select p.* from posts p join users u on u.id = p.user_id
         where p.id = any(${ids}) and not p.deleted and u.deleted_at is null`,
   );
-}
-
-export async function isLifterVisible(db: Db, viewerId: string, userId: string): Promise<boolean> {
-  const found = sql`select from users u where u.id = ${userId} and ${seesLifter(viewerId, 'u')}`;
-  return (await execute(db, found)) > 0;
 }
 
 export async function isOwnDoneSet(db: Db, userId: string, tag: SetTag): Promise<boolean> {

@@ -8,11 +8,11 @@ import type { Viewer } from '../../middlewares/authenticate';
 import { claimMedia, releaseMedia, wakeMediaJobs } from '../media/media.service';
 import { lockHistory } from '../workouts/history.service';
 import { toPost } from './post-view';
+import { findVisibleLifter } from '../visibility/visible-lifter';
 import {
   findPost,
   findPosts,
   findStoredPost,
-  isLifterVisible,
   isOwnDoneSet,
   markDeleted,
   upsertPost,
@@ -26,7 +26,7 @@ export async function listPosts(
   viewer: Viewer,
   { cursor, limit, ...filter }: ParsedRequestOf<typeof wallApi.list>['query'],
 ): Promise<Page<Post>> {
-  if (filter.userId && !(await isLifterVisible(context.db, viewer.id, filter.userId))) {
+  if (filter.userId && !(await findVisibleLifter(context.db, viewer.id, filter.userId))) {
     throw notFound('lifter');
   }
   const before = readCursor(cursor, timeAndId);

@@ -1,6 +1,6 @@
 import type { DerivedRecord, ExerciseBests, Marks, RecordKind } from '@social-gym/domain/record';
 
-import { execute, json, prepared, query, sql, type Db, type Sql } from '../../db/sql';
+import { execute, json, prepared, query, sql, textList, type Db, type Sql } from '../../db/sql';
 import { setIn } from './workout-view';
 
 /** The part of a history whose records may have changed. */
@@ -32,7 +32,7 @@ export async function replaceBests(
         set finished_at = excluded.finished_at, bests = excluded.bests
         returning workout_id, exercise_id)
       delete from workout_bests
-      where workout_id = any(${workoutIds})
+      where workout_id = any(${textList(workoutIds)})
         and (workout_id, exercise_id) not in (select * from kept)`),
   );
 }
@@ -57,7 +57,7 @@ export function findSpan(trx: Db, userId: string, { exerciseIds, from }: Span): 
           is not null as was_done_before,
         (select json_agg(json_build_array(workout_id, extract(epoch from finished_at) * 1000, bests))
          from workout_bests where ${own} and finished_at >= ${from}) as later
-      from unnest(${exerciseIds}::text[]) e (id)`),
+      from unnest(${textList(exerciseIds)}) e (id)`),
   );
 }
 
@@ -79,7 +79,7 @@ export async function replaceRecords(
         set set_id = excluded.set_id, tenths = excluded.tenths, baseline = excluded.baseline
         returning exercise_id, kind, achieved_at, workout_id)
       delete from records
-      where user_id = ${userId} and exercise_id = any(${span.exerciseIds})
+      where user_id = ${userId} and exercise_id = any(${textList(span.exerciseIds)})
         and kind in ('maxWeight', 'e1rm') and achieved_at >= ${span.from}
         and (exercise_id, kind, achieved_at, workout_id) not in (select * from kept)`),
   );

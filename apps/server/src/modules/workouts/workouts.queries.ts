@@ -1,6 +1,6 @@
 import type { LoggedWorkout } from '@social-gym/domain/workout';
 
-import { empty, execute, prepared, query, queryOne, sql, type Db } from '../../db/sql';
+import { empty, execute, prepared, query, queryOne, sql, textList, type Db } from '../../db/sql';
 import { seesWorkout } from '../visibility/visibility';
 import { workoutColumns, type WorkoutRow } from './workout-view';
 
@@ -25,7 +25,7 @@ export function findStoredWorkouts(db: Db, ids: string[]): Promise<StoredWorkout
   return query(
     db,
     prepared(
-      sql`select ${workoutColumns('w')}, applied_writes from workouts w where id = any(${ids})`,
+      sql`select ${workoutColumns('w')}, applied_writes from workouts w where id = any(${textList(ids)})`,
     ),
   );
 }
