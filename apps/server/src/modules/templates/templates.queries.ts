@@ -64,14 +64,24 @@ export function findOwn(
 }
 
 const FEW_MATCHES = 200;
+const SAMPLE = { size: 300, matchesIfCommon: 6 };
 
 /**
  * The planner cannot tell a rare prefix from a common one, and would walk the whole Library for a
- * rare one. So the word index is asked first, and the walk is left to words that end it soon.
+ * rare one. So the word index is asked first, and the walk is left to words that end it soon. The
+ * index reads every match, so words that are common at the top of the Library skip it.
  */
 async function matching(db: Db, words: string[]): Promise<Sql> {
   const starts = words.map((word) => `'${word}':*`).join(' & ');
   const hasWords = sql`t.words @@ ${starts}::tsquery`;
+  const sampled = await execute(
+    db,
+    sql`select from (select words from templates t where public and not hidden
+                     order by ${place}, id limit ${SAMPLE.size}) t
+        where ${hasWords} limit ${SAMPLE.matchesIfCommon}`,
+  );
+  if (sampled === SAMPLE.matchesIfCommon) return hasWords;
+
   const matches = await query<{ id: string }>(
     db,
     sql`with matches as materialized (
