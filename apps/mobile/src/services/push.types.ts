@@ -1,8 +1,10 @@
+import type { Href } from 'expo-router';
+
 export interface PushNotice {
   title: string;
   body?: string;
   /** The screen that it opens. */
-  path: string;
+  path: Extract<Href, string>;
 }
 
 export interface PushService {

@@ -25,11 +25,11 @@ export async function raiseNotification(notice: PushNotice): Promise<void> {
 function noticeOf({ kind, actor, target }: Activity): PushNotice {
   const who = `@${actor.handle}`;
   if (target && kind === 'comment') {
-    const path = `/comments/${target.type}/${target.id}`;
+    const path = `/comments/${target.type}/${target.id}` as const;
     return { title: `${who} commented on your ${target.type}`, path };
   }
   if (target) {
-    const path = `/${target.type === 'post' ? 'posts' : 'shared'}/${target.id}`;
+    const path = `/${target.type === 'post' ? 'posts' : 'shared'}/${target.id}` as const;
     return { title: `${who} cheered your ${target.type}`, path };
   }
   if (kind === 'follow-request') {
