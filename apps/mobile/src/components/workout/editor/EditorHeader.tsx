@@ -19,7 +19,7 @@ import { spacing } from '@/theme';
 import { Elapsed } from '../Elapsed';
 import { progressOf } from '../progress';
 import { DetailsSheet } from '../sheets/DetailsSheet';
-import { useDraft } from './editor';
+import { useDeferredDraft, useDraft } from './editor';
 
 function reasonFor(obstacle: Obstacle, isLive: boolean): string {
   switch (obstacle.cause) {
@@ -45,7 +45,7 @@ function volumeKgOf({ entries }: Draft): number {
 
 function Status({ reason, isFault }: { reason: string | null; isFault: boolean }): ReactElement {
   const unit = useUnit();
-  const { startedAt, totals } = useDraft((draft) => ({
+  const { startedAt, totals } = useDeferredDraft((draft) => ({
     startedAt: draft.past ? null : draft.startedAt,
     totals: `${formatVolume(volumeKgOf(draft), unit)} ${unit} · ${progressOf(draft)}`,
   }));

@@ -16,7 +16,7 @@ import { Hero, IconButton, Pill, Row, Text, toast, Touchable } from '@/component
 import { spacing } from '@/theme';
 
 import { ExerciseSheets, type ExerciseSheetName } from '../sheets/ExerciseSheets';
-import { useChange, useDraft, useEditor } from './editor';
+import { useChange, useDeferredDraft, useEditor } from './editor';
 import { openExerciseMenu } from './exercise-menu';
 import type { Guide } from './useGuide';
 
@@ -40,7 +40,7 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
   const editor = useEditor();
   const change = useChange();
   const [sheet, setSheet] = useState<ExerciseSheetName | null>(null);
-  const { isCurrent, hasWorkLeft, note, tag } = useDraft((draft) => {
+  const { isCurrent, hasWorkLeft, note, tag } = useDeferredDraft((draft) => {
     const entry = entryOf(draft, entryId);
     return {
       isCurrent: placeOf(draft, draft.currentSetId)?.entry.id === entryId,

@@ -19,7 +19,7 @@ import { makeStyles, radii, sizes, spacing } from '@/theme';
 import { SetSheet } from '../sheets/SetSheet';
 import { columns } from './columns';
 import { DoneBox } from './DoneBox';
-import { useDraft, useEditor } from './editor';
+import { useDeferredDraft, useDraft, useEditor } from './editor';
 import { LastTimeCell } from './LastTimeCell';
 import { NumberField } from './NumberField';
 import { RevealContext } from './reveal';
@@ -54,11 +54,11 @@ export function SetRow({
 }: SetRowProps): ReactElement | null {
   const styles = useStyles();
   const editor = useEditor();
-  const { set, isCurrent, isRecord } = useDraft((draft) => ({
+  const { set, isRecord } = useDraft((draft) => ({
     set: placeOf(draft, id)?.set,
-    isCurrent: draft.currentSetId === id,
     isRecord: isRecordSet(draft, id, exercise, editor.marks.get(exercise.id)),
   }));
+  const isCurrent = useDeferredDraft((draft) => draft.currentSetId === id);
   const [isSheetOpen, setSheetOpen] = useState(false);
   const reveal = use(RevealContext);
   const view = useRef<View>(null);

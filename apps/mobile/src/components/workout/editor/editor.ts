@@ -1,7 +1,7 @@
 import { newDraft, type Draft } from '@social-gym/domain/draft';
 import type { Marks } from '@social-gym/domain/record';
 import type { Finished } from '@social-gym/domain/workout';
-import { createContext, use } from 'react';
+import { createContext, use, useDeferredValue } from 'react';
 import { useStore, type StoreApi } from 'zustand';
 import { useShallow } from 'zustand/react/shallow';
 
@@ -40,6 +40,11 @@ export function useDraft<Selection>(select: (draft: Draft) => Selection): Select
     useEditor().store,
     useShallow(({ draft }) => select(draft ?? ENDED)),
   );
+}
+
+/** For what can follow a frame later, so that a tick first paints its own row and the dock. */
+export function useDeferredDraft<Selection>(select: (draft: Draft) => Selection): Selection {
+  return useDeferredValue(useDraft(select));
 }
 
 export function useChange(): (change: (draft: Draft) => Draft) => void {
