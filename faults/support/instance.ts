@@ -19,9 +19,9 @@ export async function newInstance(
   return settings;
 }
 
-/** `social-gym serve`, until the test ends. */
+/** `social-gym serve`, until the test ends. On PostgreSQL it has two processes on any machine. */
 export async function serve(env: Record<string, string | undefined>): Promise<ServerProcess> {
-  const server = await startServerProcess({ RATE_LIMITS: 'off', ...env });
+  const server = await startServerProcess({ PROCESSES: '2', RATE_LIMITS: 'off', ...env });
   onTestFinished(async () => void (await server.stop('SIGKILL')));
   return server;
 }
