@@ -1,20 +1,18 @@
 import { zodResolver } from '@hookform/resolvers/zod';
 import { meApi } from '@social-gym/domain/account';
 import { router } from 'expo-router';
-import { useEffect, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, type ReactElement } from 'react';
 import { Controller, FormProvider, useForm, useWatch } from 'react-hook-form';
 import { StyleSheet } from 'react-native';
 
-import { attempt } from '@/components/common/attempt';
-import { DeleteAccountSheet } from '@/components/settings/DeleteAccountSheet';
-import { Banner, Button, choose, Field, IconButton, Row, Screen } from '@/components/ui';
+import { Banner, Button, Field, Row, Screen } from '@/components/ui';
 import { AvatarPicker } from '@/components/wall/AvatarPicker';
 import { call } from '@/data/api';
 import { setMe, useMe } from '@/store/me';
-import { signOut } from '@/store/session';
 import { syncNow } from '@/sync/lifecycle';
 import { deviceTimeZone } from '@/sync/time-zone';
 
+import { AccountMenu } from './AccountMenu';
 import { DetailsFields } from './DetailsFields';
 import { FormText } from './FormText';
 import { onboardingSchema, suggestHandle } from './profile-form';
@@ -23,7 +21,6 @@ import { useSubmission } from './useSubmission';
 
 export function OnboardingScreen(): ReactElement {
   const me = useMe();
-  const [isDeleting, setIsDeleting] = useState(false);
   const form = useForm({
     resolver: zodResolver(onboardingSchema),
     defaultValues: {
@@ -56,30 +53,11 @@ export function OnboardingScreen(): ReactElement {
     }),
   );
 
-  async function offerLeaving(): Promise<void> {
-    const choice = await choose({
-      title: me.email,
-      options: [
-        { value: 'sign-out', label: 'Sign out', icon: 'log-out-outline' },
-        { value: 'delete', label: 'Delete account', icon: 'trash-outline', destructive: true },
-      ],
-    });
-    if (choice === 'sign-out') await attempt(signOut);
-    setIsDeleting(choice === 'delete');
-  }
-
   return (
     <Screen
       title="About you"
       subtitle="So that you rank against lifters like you"
-      actions={
-        <IconButton
-          icon="ellipsis-horizontal"
-          label="Account options"
-          variant="outlined"
-          onPress={offerLeaving}
-        />
-      }
+      actions={<AccountMenu />}
       footer={
         <>
           {problem && <Banner tone="danger" message={problem} />}
@@ -115,7 +93,6 @@ export function OnboardingScreen(): ReactElement {
         icon="eye-outline"
         message="A public account shows its age band, gender and weight class through the leaderboard’s filters. You can go followers-only in Settings."
       />
-      {isDeleting && <DeleteAccountSheet onClose={() => setIsDeleting(false)} />}
     </Screen>
   );
 }

@@ -1,11 +1,62 @@
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
-import { Hero, Icon, Pill, Row, Stack, Text, useColumnWidth } from '@/components/ui';
+import { useIsShortWindow } from '@/components/common/useIsShortWindow';
+import { Hero, Icon, Pill, Row, Stack, Text, useColumnWidth, type Tone } from '@/components/ui';
 import { spacing } from '@/theme';
 
+function Figure({
+  label,
+  tone,
+  children,
+}: {
+  label: string;
+  tone: Tone;
+  children: string;
+}): ReactElement {
+  const variant = useColumnWidth() < 360 ? 'figureLarge' : 'figureDisplay';
+  return (
+    <Stack gap="none">
+      <Text variant="caption" tone="onHeroMuted">
+        {label}
+      </Text>
+      <Text variant={variant} tone={tone}>
+        {children}
+      </Text>
+    </Stack>
+  );
+}
+
+/** What beating last time looks like. */
+function Example(): ReactElement {
+  return (
+    <Stack>
+      <Row gap="md" wrap>
+        <Figure label="Last time" tone="onHeroMuted">
+          80 × 5
+        </Figure>
+        <Stack style={styles.arrow}>
+          <Icon name="arrow-forward" size={20} tone="onHeroMuted" />
+        </Stack>
+        <Figure label="Today" tone="onHeroAccent">
+          82.5 × 5
+        </Figure>
+      </Row>
+      <Row wrap>
+        <Pill tone="record" icon="trophy" label="PR" />
+        <Pill
+          tone="onHero"
+          icon="caret-up"
+          iconTone="onHeroBetter"
+          label="Up 4 places in your class"
+        />
+      </Row>
+    </Stack>
+  );
+}
+
 export function WelcomeHero(): ReactElement {
-  const figure = useColumnWidth() < 360 ? 'figureLarge' : 'figureDisplay';
+  const isShort = useIsShortWindow();
   return (
     <Hero style={styles.hero}>
       <Row>
@@ -23,36 +74,7 @@ export function WelcomeHero(): ReactElement {
           on.
         </Text>
       </Stack>
-      <Row gap="md" wrap>
-        <Stack gap="none">
-          <Text variant="caption" tone="onHeroMuted">
-            Last time
-          </Text>
-          <Text variant={figure} tone="onHeroMuted">
-            80 × 5
-          </Text>
-        </Stack>
-        <Stack style={styles.arrow}>
-          <Icon name="arrow-forward" size={20} tone="onHeroMuted" />
-        </Stack>
-        <Stack gap="none">
-          <Text variant="caption" tone="onHeroMuted">
-            Today
-          </Text>
-          <Text variant={figure} tone="onHeroAccent">
-            82.5 × 5
-          </Text>
-        </Stack>
-      </Row>
-      <Row wrap>
-        <Pill tone="record" icon="trophy" label="PR" />
-        <Pill
-          tone="onHero"
-          icon="caret-up"
-          iconTone="onHeroBetter"
-          label="Up 4 places in your class"
-        />
-      </Row>
+      {!isShort && <Example />}
     </Hero>
   );
 }

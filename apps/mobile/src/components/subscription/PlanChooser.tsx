@@ -48,7 +48,7 @@ function Offers({ offers, onGranted }: PlanChooserProps & { offers: PlanOffer[] 
         ))}
       </Stack>
       <Text variant="caption" tone="muted" align="center">
-        This server’s billing takes no money and asks for no card.
+        Billing here takes no money and needs no card.
       </Text>
       {problem && <Banner tone="danger" message={problem} />}
       {stored ? (

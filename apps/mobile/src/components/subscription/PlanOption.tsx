@@ -1,8 +1,8 @@
 import type { ReactElement } from 'react';
 
-import { Icon, Stack, Text, Touchable } from '@/components/ui';
+import { Icon, Row, Stack, Text, Touchable } from '@/components/ui';
 import type { PlanOffer } from '@/services/billing';
-import { makeStyles, radii, spacing } from '@/theme';
+import { makeStyles, radii, sizes, spacing } from '@/theme';
 
 import { PLAN_NAMES } from './describe';
 
@@ -14,6 +14,7 @@ interface PlanOptionProps {
 
 export function PlanOption({ offer, selected, onPress }: PlanOptionProps): ReactElement {
   const styles = useStyles();
+  const isAnnual = offer.plan === 'annual';
   return (
     <Touchable
       role="radio"
@@ -27,9 +28,14 @@ export function PlanOption({ offer, selected, onPress }: PlanOptionProps): React
       />
       <Stack gap="none" grow>
         <Text variant="labelLarge">{PLAN_NAMES[offer.plan]}</Text>
-        <Text variant="caption" tone="muted">{`${offer.pricePerMonth} a month`}</Text>
+        {isAnnual && <Text variant="caption" tone="muted">{`${offer.pricePerMonth} a month`}</Text>}
       </Stack>
-      <Text variant="figure">{offer.price}</Text>
+      <Row gap="xs" align="baseline">
+        <Text variant="figure">{offer.price}</Text>
+        <Text variant="caption" tone="muted">
+          {isAnnual ? 'a year' : 'a month'}
+        </Text>
+      </Row>
     </Touchable>
   );
 }
@@ -39,7 +45,8 @@ const useStyles = makeStyles((colors) => ({
     flexDirection: 'row',
     alignItems: 'center',
     gap: spacing.md,
-    paddingVertical: spacing.sm,
+    minHeight: sizes.gymTouch,
+    paddingVertical: spacing.xs,
     paddingHorizontal: spacing.lg,
     borderRadius: radii.card,
     borderWidth: 2,
