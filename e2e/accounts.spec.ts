@@ -1,4 +1,4 @@
-import type { Page } from '@playwright/test';
+import type { Page, Route } from '@playwright/test';
 import { authApi, meApi } from '@social-gym/domain/account';
 import { DAY_MS } from '@social-gym/domain/time';
 
@@ -71,6 +71,44 @@ test('a new lifter goes from Welcome to a first workout', async ({ server, openA
   await expectAccessible(page);
   await page.getByRole('button', { name: /@night_owl/ }).click();
   await expect(field(page, 'Birth date')).toHaveValue('1999-03-01');
+});
+
+test('the smallest phone shows the main action of Welcome and the Paywall', async ({
+  server,
+  openApp,
+}) => {
+  const small = { viewport: { width: 320, height: 568 } };
+  const welcome = await openApp(null, '/', small);
+  await expect(button(welcome, 'Sign in')).toBeInViewport({ ratio: 1 });
+  const paywall = await openApp(await server.signUp({ subscription: 'none' }), '/paywall', small);
+  await expect(button(paywall, 'Start 7-day free trial')).toBeInViewport({ ratio: 1 });
+});
+
+test('Settings shows a choice at once, takes back one that fails, and guards an edit', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signUp(), '/settings', { serviceWorkers: 'block' });
+  const pounds = page.getByRole('radio', { name: 'lb' });
+  await expect(pounds).not.toBeChecked();
+  const held: Route[] = [];
+  await page.route('**/api/me', (route) =>
+    route.request().method() === 'PATCH' ? held.push(route) : route.continue(),
+  );
+  await pounds.click();
+  await expect(pounds).toBeChecked();
+  await expect.poll(() => held.length).toBe(1);
+  await held[0]!.abort();
+  await expect(page.getByText('The server cannot be reached.')).toBeVisible();
+  await expect(pounds).not.toBeChecked();
+  await page.unrouteAll();
+
+  await page.getByRole('button', { name: /Test lifter/ }).click();
+  await field(page, 'Display name').fill('Renamed');
+  await button(page, 'Back').click();
+  await button(page, 'Keep editing').click();
+  await button(page, 'Save').click();
+  await expect(page.getByRole('button', { name: /Renamed/ })).toBeVisible();
 });
 
 test('a passkey signs up, signs in, is kept as the last way in, and deletes', async ({

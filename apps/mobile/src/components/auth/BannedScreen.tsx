@@ -1,9 +1,10 @@
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { LinkRow } from '@/components/common/LinkRow';
 import { LeavingRows } from '@/components/settings/LeavingRows';
 import { useIsInTabs } from '@/components/subscription/useIsInTabs';
-import { EmptyState, ListRow, RowGroup, Screen } from '@/components/ui';
+import { ExportRow } from '@/components/transfer/ExportRow';
+import { EmptyState, RowGroup, Screen } from '@/components/ui';
 
 export function BannedScreen(): ReactElement {
   return (
@@ -14,18 +15,8 @@ export function BannedScreen(): ReactElement {
         message="A moderator found that it broke the community rules, so nobody can see it. Your data is still yours to export or delete."
       />
       <RowGroup>
-        <ListRow
-          icon="download-outline"
-          title="Export your data"
-          chevron
-          onPress={() => router.push('/export')}
-        />
-        <ListRow
-          icon="information-circle-outline"
-          title="Rules and contact"
-          chevron
-          onPress={() => router.push('/about')}
-        />
+        <ExportRow />
+        <LinkRow to="/about" icon="information-circle-outline" title="Rules and contact" />
       </RowGroup>
       <LeavingRows />
     </Screen>

@@ -1,9 +1,9 @@
 import type { LifterProfile } from '@social-gym/domain/social';
-import { useMutation } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BusyButton } from '@/components/common/BusyButton';
 import { changeRelation } from '@/components/lifters/relations';
 import { Button, confirm, Row } from '@/components/ui';
 
@@ -27,7 +27,6 @@ async function toggleFollow({
 
 export function FollowButtons({ profile }: { profile: LifterProfile }): ReactElement {
   const { followStatus, followsYou } = profile;
-  const toggle = useMutation({ mutationFn: toggleFollow });
   const labels = {
     none: followsYou ? 'Follow back' : 'Follow',
     requested: 'Requested',
@@ -36,12 +35,11 @@ export function FollowButtons({ profile }: { profile: LifterProfile }): ReactEle
 
   return (
     <Row wrap>
-      <Button
+      <BusyButton
         label={labels[followStatus]}
         variant={followStatus === 'none' ? 'primary' : 'onHero'}
         icon={followStatus === 'following' ? 'checkmark' : undefined}
-        loading={toggle.isPending}
-        onPress={() => toggle.mutate(profile)}
+        onPress={() => toggleFollow(profile)}
         style={styles.button}
       />
       {followStatus === 'following' && followsYou && (

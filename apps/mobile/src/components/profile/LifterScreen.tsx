@@ -1,8 +1,7 @@
-import { MAX_PAGE_SIZE } from '@social-gym/domain/api';
 import { socialApi, type LifterProfile } from '@social-gym/domain/social';
-import { formatVolume } from '@social-gym/domain/weight';
+import { formatNumber, formatVolume } from '@social-gym/domain/weight';
 import { useLocalSearchParams } from 'expo-router';
-import { useEffect, type ReactElement } from 'react';
+import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { goBack } from '@/components/common/navigation';
@@ -11,63 +10,18 @@ import { PagedList } from '@/components/common/PagedList';
 import { isGone, QueryView } from '@/components/common/QueryView';
 import { WorkoutCard } from '@/components/feed/WorkoutCard';
 import { LifterRanks } from '@/components/leaderboard/LifterRanks';
-import { blockLifter } from '@/components/lifters/block';
-import { reportContent } from '@/components/moderation/report';
-import {
-  choose,
-  EmptyState,
-  IconButton,
-  Row,
-  Screen,
-  SectionHeading,
-  Stack,
-  StatTile,
-} from '@/components/ui';
+import { EmptyState, Row, Screen, SectionHeading, Stack, StatTile } from '@/components/ui';
 import { LifterPosts } from '@/components/wall/LifterPosts';
-import { itemsOf, useApiList, useApiQuery } from '@/data/queries';
-import { forgetAnswers } from '@/data/query-client';
+import { useApiList, useApiQuery } from '@/data/queries';
 import { useMe } from '@/store/me';
 import { spacing } from '@/theme';
 
 import { Badges } from './Badges';
 import { FollowButtons } from './FollowButtons';
+import { LifterMenu } from './LifterMenu';
 import { ProfileHero } from './ProfileHero';
-import { RecordList, type ExerciseRecords } from './RecordList';
-
-async function openMenu(profile: LifterProfile): Promise<void> {
-  const choice = await choose({
-    title: `@${profile.handle}`,
-    options: [
-      { value: 'report', label: 'Report', icon: 'flag-outline' },
-      { value: 'block', label: 'Block', icon: 'ban-outline', destructive: true },
-    ],
-  });
-  if (choice === 'block' && (await blockLifter(profile))) goBack();
-  if (choice === 'report' && (await reportContent({ type: 'user', id: profile.id }))) {
-    goBack();
-    await forgetAnswers();
-  }
-}
-
-function useRecordsOf(userId: string): ExerciseRecords[] {
-  const list = useApiList(socialApi.records, {
-    params: { userId },
-    query: { limit: MAX_PAGE_SIZE },
-  });
-  const { hasNextPage, isFetching, isError, fetchNextPage } = list;
-  useEffect(() => {
-    if (hasNextPage && !isFetching && !isError) void fetchNextPage();
-  }, [hasNextPage, isFetching, isError, fetchNextPage]);
-
-  const byExercise = new Map<string, ExerciseRecords>();
-  for (const { exerciseId, exerciseName: name, kind, value, weightKg } of itemsOf(list)) {
-    const known = byExercise.get(exerciseId) ?? { exerciseId, name, heaviestKg: 0, e1rmTenths: 0 };
-    const figure =
-      kind === 'e1rm' ? { e1rmTenths: Math.round(value * 10) } : { heaviestKg: weightKg };
-    byExercise.set(exerciseId, { ...known, ...figure });
-  }
-  return [...byExercise.values()];
-}
+import { RecordList } from './RecordList';
+import { useRecordsOf } from './useRecordsOf';
 
 function Heading({ profile }: { profile: LifterProfile }): ReactElement {
   const isOwn = useMe().id === profile.id;
@@ -101,7 +55,7 @@ function OpenProfile({
         <Stack style={styles.header}>
           <Heading profile={profile} />
           <Row>
-            <StatTile label="Shared workouts" value={stats.sharedWorkouts.toLocaleString('en')} />
+            <StatTile label="Shared workouts" value={formatNumber(stats.sharedWorkouts)} />
             <StatTile
               label="Lifted in them"
               value={formatVolume(stats.sharedVolumeKg, unit)}
@@ -131,16 +85,7 @@ export function LifterScreen(): ReactElement {
       onBack={goBack}
       scroll={!shown?.stats}
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
-      actions={
-        shown &&
-        !isOwn && (
-          <IconButton
-            icon="ellipsis-horizontal"
-            label="Report or block"
-            onPress={() => openMenu(shown)}
-          />
-        )
-      }
+      actions={shown && !isOwn && <LifterMenu profile={shown} />}
     >
       <QueryView query={query}>
         {(profile) =>
@@ -152,7 +97,11 @@ export function LifterScreen(): ReactElement {
               <EmptyState
                 icon="lock-closed-outline"
                 title="This account is followers-only"
-                message="You will see their workouts and posts once they accept your request."
+                message={
+                  profile.followStatus === 'requested'
+                    ? 'You will see their workouts and posts once they accept your request.'
+                    : 'Follow sends them a request. Once they accept, you see their workouts and posts.'
+                }
               />
             </>
           )

@@ -1,24 +1,16 @@
 import { socialApi } from '@social-gym/domain/social';
 import { weekStreak } from '@social-gym/domain/streak';
-import { formatVolume } from '@social-gym/domain/weight';
+import { formatNumber, formatVolume } from '@social-gym/domain/weight';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { today } from '@/components/common/dates';
+import { LinkRow } from '@/components/common/LinkRow';
 import { useRefetchOnReturn } from '@/components/common/useRefetchOnReturn';
 import { SessionRow } from '@/components/history/SessionRow';
 import { LifterRanks } from '@/components/leaderboard/LifterRanks';
 import { SyncBanner } from '@/components/sync/SyncBanner';
-import {
-  IconButton,
-  ListRow,
-  Pill,
-  Row,
-  RowGroup,
-  Screen,
-  SectionHeading,
-  StatTile,
-} from '@/components/ui';
+import { IconButton, Pill, Row, RowGroup, Screen, SectionHeading, StatTile } from '@/components/ui';
 import { LifterPosts } from '@/components/wall/LifterPosts';
 import { itemsOf, useApiList, useApiQuery } from '@/data/queries';
 import { useMe, useRefusal } from '@/store/me';
@@ -31,12 +23,13 @@ import { useOwnRecords } from './useOwnRecords';
 
 const RECENT_SESSIONS = 3;
 
-function RequestsRow(): ReactElement | null {
+function RequestsRow(): ReactElement {
   const requests = useApiList(socialApi.requests, { query: {} });
   useRefetchOnReturn(requests);
   const waiting = itemsOf(requests).length;
   return (
-    <ListRow
+    <LinkRow
+      to="/requests"
       icon="person-add-outline"
       title="Follow requests"
       trailing={
@@ -44,8 +37,6 @@ function RequestsRow(): ReactElement | null {
           <Pill tone="danger" label={`${waiting}${requests.hasNextPage ? '+' : ''} waiting`} />
         )
       }
-      chevron
-      onPress={() => router.push('/requests')}
     />
   );
 }
@@ -84,7 +75,7 @@ export function OwnProfileScreen(): ReactElement {
         counts={isSubscriber ? profile.data?.stats : null}
       />
       <Row>
-        <StatTile label="Workouts" value={history.length.toLocaleString('en')} />
+        <StatTile label="Workouts" value={formatNumber(history.length)} />
         <StatTile label={`Lifted, ${me.unit}`} value={formatVolume(liftedKg, me.unit)} />
         <StatTile
           label="Week streak"
@@ -95,31 +86,14 @@ export function OwnProfileScreen(): ReactElement {
         />
       </Row>
       <RowGroup>
+        {me.role === 'moderator' && (
+          <LinkRow to="/moderation" icon="shield-checkmark-outline" title="Moderation Queue" />
+        )}
         {isSubscriber && me.privacy === 'followers' && <RequestsRow />}
-        <ListRow
-          icon="calendar-outline"
-          title="History"
-          chevron
-          onPress={() => router.push('/history')}
-        />
-        <ListRow
-          icon="sparkles-outline"
-          title="Wraps"
-          chevron
-          onPress={() => router.push('/wraps')}
-        />
-        <ListRow
-          icon="scale-outline"
-          title="Bodyweight"
-          chevron
-          onPress={() => router.push('/bodyweight')}
-        />
-        <ListRow
-          icon="musical-notes-outline"
-          title="Music"
-          chevron
-          onPress={() => router.push('/music')}
-        />
+        <LinkRow to="/history" icon="calendar-outline" title="History" />
+        <LinkRow to="/wraps" icon="sparkles-outline" title="Wraps" />
+        <LinkRow to="/bodyweight" icon="scale-outline" title="Bodyweight" />
+        <LinkRow to="/music" icon="musical-notes-outline" title="Music" />
       </RowGroup>
       <LifterRanks userId={me.id} />
       <RecordList records={records} onOpen={(id) => router.push(`/exercises/${id}`)} />

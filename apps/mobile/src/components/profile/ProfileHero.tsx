@@ -1,5 +1,6 @@
 import type { LifterCard } from '@social-gym/domain/lifter';
 import { FOLLOWER_COUNT_LIMIT } from '@social-gym/domain/social';
+import { formatNumber } from '@social-gym/domain/weight';
 import { router } from 'expo-router';
 import type { ReactElement, ReactNode } from 'react';
 import { StyleSheet } from 'react-native';
@@ -27,7 +28,7 @@ function Count({
     <Touchable onPress={onPress}>
       <Row align="baseline" gap="xs">
         <Text variant="figure" tone="onHero">
-          {count.toLocaleString('en')}
+          {formatNumber(count)}
           {count >= FOLLOWER_COUNT_LIMIT && '+'}
         </Text>
         <Text tone="onHeroMuted">{label}</Text>
@@ -46,7 +47,9 @@ export function ProfileHero({ lifter, tags, counts, children }: ProfileHeroProps
             {lifter.displayName}
           </Text>
           <Row wrap>
-            <Text tone="onHeroMuted">@{lifter.handle}</Text>
+            <Text tone="onHeroMuted" numberOfLines={1} style={styles.handle}>
+              @{lifter.handle}
+            </Text>
             {tags.map((tag) => tag && <Pill key={tag} tone="onHero" label={tag} />)}
           </Row>
         </Stack>
@@ -70,4 +73,7 @@ export function ProfileHero({ lifter, tags, counts, children }: ProfileHeroProps
   );
 }
 
-const styles = StyleSheet.create({ counts: { marginVertical: -6, rowGap: 0 } });
+const styles = StyleSheet.create({
+  handle: { maxWidth: '100%' },
+  counts: { marginVertical: -6, rowGap: 0 },
+});

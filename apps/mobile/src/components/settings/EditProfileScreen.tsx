@@ -6,7 +6,8 @@ import { DetailsFields } from '@/components/auth/DetailsFields';
 import { detailsSchema } from '@/components/auth/profile-form';
 import { useSubmission } from '@/components/auth/useSubmission';
 import { goBack } from '@/components/common/navigation';
-import { Banner, Button, confirm, Screen, toast } from '@/components/ui';
+import { useLeaveGuard } from '@/components/common/useLeaveGuard';
+import { Banner, Button, Screen, toast } from '@/components/ui';
 import { AvatarPicker } from '@/components/wall/AvatarPicker';
 import { useMe } from '@/store/me';
 
@@ -25,25 +26,21 @@ export function EditProfileScreen(): ReactElement {
     },
   });
   const { isDirty } = useFormState({ control: form.control });
+  const leave = useLeaveGuard(isDirty);
   const { busy, problem, run } = useSubmission(form);
 
   const submit = form.handleSubmit((details) =>
     run('save', async () => {
       await changeProfile(details);
-      goBack();
+      leave();
       toast('Profile saved.', { tone: 'better' });
     }),
   );
 
-  async function leave(): Promise<void> {
-    const question = { title: 'Discard your changes?', confirmLabel: 'Discard', destructive: true };
-    if (!isDirty || (await confirm(question))) goBack();
-  }
-
   return (
     <Screen
       title="Edit profile"
-      onBack={leave}
+      onBack={goBack}
       footer={
         <>
           {problem && <Banner tone="danger" message={problem} />}

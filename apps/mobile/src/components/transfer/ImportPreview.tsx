@@ -1,4 +1,5 @@
 import type { ImportResult, Matches } from '@social-gym/domain/transfer';
+import { formatNumber } from '@social-gym/domain/weight';
 import { useState, type ReactElement } from 'react';
 
 import { shortDate } from '@/components/common/dates';
@@ -68,9 +69,9 @@ export function ImportPreview({ result, onMatch }: ImportPreviewProps): ReactEle
   return (
     <>
       <Row>
-        <StatTile label="New workouts" value={workouts.toLocaleString('en')} />
-        <StatTile label="Sets" value={sets.toLocaleString('en')} />
-        <StatTile label="Already here" value={duplicates.toLocaleString('en')} />
+        <StatTile label="New workouts" value={formatNumber(workouts)} />
+        <StatTile label="Sets" value={formatNumber(sets)} />
+        <StatTile label="Already here" value={formatNumber(duplicates)} />
       </Row>
       {firstDate && lastDate && (
         <Text tone="muted">
