@@ -79,3 +79,19 @@ test('a lifter is found, asked, followed and blocked', async ({ server, openApp 
   await page.getByRole('button', { name: `Unblock @${owner.handle}` }).click();
   await expect(page.getByText('You have blocked nobody')).toBeVisible();
 });
+
+test('a card shows the top of a ramp, and opens to every set offline', async ({
+  server,
+  openApp,
+}) => {
+  const [lifter, follower] = [await server.signUp(), await server.signUp()];
+  await follower.call(socialApi.follow, { params: { userId: lifter.id } });
+  await logWorkout(lifter, { 'bench-press': '60x5 80x5 100x3 100x2' }, { shared: true });
+  const page = await openApp(follower, '/feed');
+  const card = page.getByRole('button', { name: /^Chest/ });
+  await expect(card).toContainText('Bench Presstop of 4 sets100 × 3, 2');
+
+  await goOffline(page);
+  await card.click();
+  await expect(page.getByText('60 × 5')).toBeVisible();
+});

@@ -13,7 +13,7 @@ import { Card, Screen } from '@/components/ui';
 import { useApiQuery } from '@/data/queries';
 import { useUnit } from '@/store/me';
 
-import { factsOf } from './workout-facts';
+import { factsOf, titleOf } from './workout-facts';
 
 export function SharedWorkoutScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
@@ -27,7 +27,7 @@ export function SharedWorkoutScreen(): ReactElement {
 
   return (
     <Screen
-      title={shown?.name || 'Workout'}
+      title={shown ? titleOf(shown) : 'Workout'}
       subtitle={shown && `${dayLabel(shown.localDate)} · ${factsOf(shown, unit)}`}
       onBack={goBack}
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}

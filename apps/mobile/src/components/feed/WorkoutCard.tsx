@@ -1,7 +1,4 @@
 import type { SharedWorkout } from '@social-gym/domain/social';
-import { formatSets } from '@social-gym/domain/weight';
-import { isWorkingSet } from '@social-gym/domain/workout';
-import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -13,7 +10,9 @@ import { Card, Pill, Row, Text, Touchable } from '@/components/ui';
 import { useUnit } from '@/store/me';
 import { spacing } from '@/theme';
 
-import { factsOf, prCountOf } from './workout-facts';
+import { EntryLine } from './EntryLine';
+import { openWorkout } from './open-workout';
+import { factsOf, prCountOf, titleOf } from './workout-facts';
 
 const SHOWN_EXERCISES = 4;
 
@@ -26,30 +25,19 @@ export function WorkoutCard({ workout }: { workout: SharedWorkout }): ReactEleme
   return (
     <Card padded={false} style={styles.card}>
       <LifterRow lifter={author} subtitle={`@${author.handle} · ${dayLabel(workout.localDate)}`} />
-      <Touchable onPress={() => router.push(`/shared/${id}`)} style={styles.body}>
+      <Touchable onPress={() => openWorkout(workout)} style={styles.body}>
         <Row justify="space-between">
-          <Text variant="title" style={styles.grow}>
-            {workout.name || 'Workout'}
+          <Text variant="title" numberOfLines={2} style={styles.grow}>
+            {titleOf(workout)}
           </Text>
           {prCount > 0 && <Pill tone="record" icon="trophy" label={plural(prCount, 'PR')} />}
         </Row>
-        <Text variant="caption" tone="muted">
+        <Text variant="caption" tone="muted" style={styles.facts}>
           {factsOf(workout, unit)}
         </Text>
-        {exercises.slice(0, SHOWN_EXERCISES).map((entry) => {
-          const done = entry.sets.filter((set) => set.done);
-          const shown = done.some(isWorkingSet) ? done.filter(isWorkingSet) : done;
-          return (
-            <Row key={entry.id} justify="space-between">
-              <Text numberOfLines={1} style={styles.grow}>
-                {entry.name}
-              </Text>
-              <Text variant="figureSmall" numberOfLines={1} style={styles.sets}>
-                {formatSets(shown, unit, entry.equipment)}
-              </Text>
-            </Row>
-          );
-        })}
+        {exercises.slice(0, SHOWN_EXERCISES).map((entry) => (
+          <EntryLine key={entry.id} {...entry} />
+        ))}
         {unshown > 0 && (
           <Text variant="caption" tone="muted">
             and {plural(unshown, 'more exercise')}
@@ -67,6 +55,6 @@ const styles = StyleSheet.create({
   card: { marginBottom: spacing.md },
   body: { gap: spacing.xs, paddingHorizontal: spacing.lg },
   grow: { flex: 1 },
-  sets: { maxWidth: '60%' },
+  facts: { marginBottom: spacing.xs },
   reactions: { paddingHorizontal: spacing.lg, paddingVertical: spacing.xs },
 });

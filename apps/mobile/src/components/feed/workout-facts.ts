@@ -3,9 +3,15 @@ import { formatVolume, type Unit } from '@social-gym/domain/weight';
 
 import { minutesOf } from '@/components/common/dates';
 import { plural } from '@/components/common/plural';
+import { sessionTitle } from '@/components/history/session-facts';
+import { exerciseOf } from '@/sync/exercises';
 
 const doneSets = ({ exercises }: SharedWorkout): SharedWorkout['exercises'][0]['sets'] =>
   exercises.flatMap(({ sets }) => sets.filter(({ done }) => done));
+
+export function titleOf({ name, exercises }: SharedWorkout): string {
+  return sessionTitle({ name, bests: exercises }, exerciseOf);
+}
 
 export function prCountOf(workout: SharedWorkout): number {
   return doneSets(workout).filter(({ isPR }) => isPR).length;
