@@ -5,6 +5,7 @@ import type { TestLifter } from '../apps/server/src/testing/lifters';
 import type { TestServer } from '../apps/server/src/testing/test-server';
 import { logWorkout, type Lifts } from '../apps/server/src/testing/workouts';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { goOffline } from './support/session';
 
 function train(server: TestServer, lifter: TestLifter, day: string, lifts: Lifts) {
   const finishedAt = `${day}T18:00:00Z`;
@@ -65,6 +66,31 @@ test('check 7: Monday 03:00 brings a weekly wrap, which is shared as an image', 
   await expect(card).toContainText('1Deadlift163.32Squat116.73Bench Press99.2');
   await expectAccessible(page);
 
+  const shared = await watchShareSheet(page);
+  await shareButton(page).click();
+  await expect.poll(() => shared.length).toBe(1);
+  await expectStory(shared[0]!);
+});
+
+test('the latest wrap is shared offline, without having been opened before', async ({
+  server,
+  openApp,
+}) => {
+  server.clock.set('2026-03-01T00:00:00Z');
+  const lifter = await server.signUp();
+  await train(server, lifter, '2026-03-04', { squat: '100x5' });
+  await sweepAt(server, '2026-03-09T03:00:00Z');
+  const page = await openApp(lifter);
+  const fetched = page.waitForResponse('**/api/wraps/week-2026-03-02');
+  await page.goto('/wraps');
+  await (await fetched).finished();
+  await expect(page.getByText('2–8 Mar 2026')).toBeVisible();
+
+  await goOffline(page);
+  await (await page.context().newCDPSession(page)).send('Network.clearBrowserCache');
+  await page.reload();
+  await page.getByRole('button', { name: /2–8 Mar 2026/ }).click();
+  await expect(page.getByTestId('wrap-card')).toContainText('500kgTotal volume');
   const shared = await watchShareSheet(page);
   await shareButton(page).click();
   await expect.poll(() => shared.length).toBe(1);

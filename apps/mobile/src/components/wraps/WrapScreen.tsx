@@ -1,23 +1,35 @@
-import { cardsOf, wrapApi, type Wrap } from '@social-gym/domain/wrap';
+import { cardsOf, type Wrap } from '@social-gym/domain/wrap';
 import { useLocalSearchParams } from 'expo-router';
 import { useRef, useState, type ReactElement } from 'react';
-import { View } from 'react-native';
+import { useWindowDimensions, View } from 'react-native';
 
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
 import { isGone, QueryView } from '@/components/common/QueryView';
 import { Button, IconButton, Row, Screen, toast, useColumnWidth } from '@/components/ui';
-import { useApiQuery } from '@/data/queries';
 import { shareFile } from '@/services/share-file';
 import { captureStory, storyLayoutWidth } from '@/services/snapshot';
 import { makeStyles, radii, spacing } from '@/theme';
 
 import { PERIOD_LABELS } from './labels';
+import { DESIGN_SIZE } from './story-parts';
 import { StoryCard } from './StoryCard';
+import { useWrap } from './useWrap';
+
+/** The header and the Share button. */
+const SURROUND_HEIGHT = 170;
+const LEGIBLE_WIDTH = 288;
+
+/** As wide as shows the whole card, unless that makes it too small to read. */
+function usePreviewWidth(): number {
+  const freeHeight = useWindowDimensions().height - SURROUND_HEIGHT;
+  const fitting = (freeHeight * DESIGN_SIZE.width) / DESIGN_SIZE.height;
+  return Math.min(useColumnWidth() - 2 * spacing.lg, Math.max(LEGIBLE_WIDTH, fitting));
+}
 
 export function WrapScreen(): ReactElement {
   const { id } = useLocalSearchParams<{ id: string }>();
-  const query = useApiQuery(wrapApi.get, { params: { id } }, { meta: { followsHistory: true } });
+  const query = useWrap(id);
   const banner = <OfflineBanner updatedAt={query.dataUpdatedAt} />;
   if (query.data && !isGone(query.error)) return <WrapCards wrap={query.data} banner={banner} />;
   return (
@@ -29,7 +41,7 @@ export function WrapScreen(): ReactElement {
 
 function WrapCards({ wrap, banner }: { wrap: Wrap; banner: ReactElement }): ReactElement {
   const styles = useStyles();
-  const previewWidth = useColumnWidth() - 2 * spacing.lg;
+  const previewWidth = usePreviewWidth();
   const fullSize = useRef<View>(null);
   const [chosenPage, setPage] = useState(1);
   const [isSharing, setSharing] = useState(false);
@@ -95,6 +107,7 @@ function WrapCards({ wrap, banner }: { wrap: Wrap; banner: ReactElement }): Reac
 const useStyles = makeStyles((colors) => ({
   fill: { flex: 1, overflow: 'hidden' },
   preview: {
+    alignSelf: 'center',
     borderRadius: radii.hero,
     overflow: 'hidden',
     boxShadow: `0 0 0 1px ${colors.border}`,
