@@ -57,7 +57,11 @@ test('a reported comment is hidden, and the hide undone', async ({ server, openA
   await page.getByText('Spam or advertising').click();
   await expect(page.getByText('No comments yet')).toBeVisible();
 
-  const queue = await openApp(await server.signUp({ role: 'moderator' }), '/moderation');
+  const queue = await openApp(await server.signUp({ role: 'moderator' }), '/profile');
+  await button(queue, 'Moderation Queue').click();
+  await queue.getByRole('link', { name: `@${author.handle}` }).click();
+  await expect(button(queue, 'Follow')).toBeVisible();
+  await button(queue, 'Back').click();
   await expect(queue.getByText('Buy my pills')).toBeVisible();
   await expectAccessible(queue);
   await button(queue, 'Hide').click();

@@ -2,6 +2,7 @@ import type { Case, Decision, LogEntry } from '@social-gym/domain/moderation';
 import { useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
+import { BusyButton } from '@/components/common/BusyButton';
 import { timeAgo } from '@/components/common/dates';
 import { plural } from '@/components/common/plural';
 import { Button, Card, Icon, Pill, Row, Stack, Text, type ButtonProps } from '@/components/ui';
@@ -86,7 +87,13 @@ export function LogCard({ item, playback }: { item: LogEntry; playback: Playback
           {undoneAt && `\nUndone by ${nameOf(undoneByHandle)} · ${timeAgo(undoneAt)}`}
         </Text>
         {!undoneAt && (
-          <Button size="small" variant="secondary" label="Undo" onPress={() => undoDecision(id)} />
+          <BusyButton
+            key={id}
+            size="small"
+            variant="secondary"
+            label="Undo"
+            onPress={() => undoDecision(id)}
+          />
         )}
       </Row>
     </Card>
@@ -94,7 +101,7 @@ export function LogCard({ item, playback }: { item: LogEntry; playback: Playback
 }
 
 const styles = StyleSheet.create({
-  card: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
+  card: { marginBottom: spacing.md },
   fill: { flex: 1 },
   decision: { flexGrow: 1 },
 });

@@ -1,6 +1,5 @@
 import { moderationApi } from '@social-gym/domain/moderation';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
 
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
@@ -8,7 +7,6 @@ import { PagedList } from '@/components/common/PagedList';
 import { EmptyState, Screen, Segmented } from '@/components/ui';
 import { usePlayback } from '@/components/wall/usePlayback';
 import { useApiList } from '@/data/queries';
-import { spacing } from '@/theme';
 
 import { CaseCard, caseId, LogCard } from './Cards';
 
@@ -27,16 +25,10 @@ export function ModerationScreen(): ReactElement {
       title="Moderation Queue"
       onBack={goBack}
       scroll={false}
-      padded={false}
       banner={<OfflineBanner />}
+      // At the top it would lie under the toast, whose Undo would take a tap meant for it.
+      footer={<Segmented label="Reports" options={VIEWS} value={view} onChange={setView} />}
     >
-      <Segmented
-        label="Reports"
-        options={VIEWS}
-        value={view}
-        onChange={setView}
-        style={styles.views}
-      />
       {view === 'open' ? <OpenCases /> : <Log />}
     </Screen>
   );
@@ -73,13 +65,9 @@ function Log(): ReactElement {
         <EmptyState
           icon="time-outline"
           title="No decisions yet"
-          message="Every moderator's decisions show here, and each can be undone."
+          message="Every moderator’s decisions show here, and each can be undone."
         />
       }
     />
   );
 }
-
-const styles = StyleSheet.create({
-  views: { marginHorizontal: spacing.lg, marginBottom: spacing.md },
-});
