@@ -63,7 +63,10 @@ test('pending messages survive a restart and arrive once, in order; a refused on
   await expect(page.getByText('No messages yet')).toBeVisible();
   await goOffline(page);
   await write('First');
-  await write('Second');
+  await page.getByRole('textbox', { name: 'Message' }).fill('Second');
+  await page.keyboard.press('Shift+Enter');
+  await page.keyboard.type('line');
+  await page.keyboard.press('Enter');
   await expect(page.getByText('Pending')).toHaveCount(2);
   await page.reload();
   await expect(page.getByText('Pending')).toHaveCount(2);
@@ -75,7 +78,7 @@ test('pending messages survive a restart and arrive once, in order; a refused on
   await expect(page.getByText('Pending')).toHaveCount(0);
   const params = { userId: writer.id };
   const { items } = await friend.call(messageApi.thread, { params, query: {} });
-  expect(items.map(({ text }) => text)).toEqual(['Second', 'First', body.text]);
+  expect(items.map(({ text }) => text)).toEqual(['Second\nline', 'First', body.text]);
 
   await friend.call(socialApi.unfollow, { params });
   await write('Still there?');

@@ -3,14 +3,15 @@ import type { ReactElement, ReactNode } from 'react';
 
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { PagedList } from '@/components/common/PagedList';
-import { Divider, Screen } from '@/components/ui';
+import { PagedRows } from '@/components/common/PagedRows';
+import { Screen } from '@/components/ui';
 import type { PagedQuery } from '@/data/queries';
 
 import { LifterRow } from './LifterRow';
 
 interface LifterListProps {
   title: string;
+  subtitle?: string;
   query: PagedQuery<{ items: LifterCard[] }>;
   empty: ReactElement;
   actionFor?: (lifter: LifterCard) => ReactNode;
@@ -20,6 +21,7 @@ interface LifterListProps {
 /** A whole screen that lists lifters. */
 export function LifterList({
   title,
+  subtitle,
   query,
   empty,
   actionFor,
@@ -28,18 +30,17 @@ export function LifterList({
   return (
     <Screen
       title={title}
+      subtitle={subtitle}
       onBack={goBack}
       scroll={false}
-      padded={false}
       banner={<OfflineBanner updatedAt={query.dataUpdatedAt} />}
     >
-      <PagedList
+      <PagedRows
         query={query}
         empty={empty}
-        keyExtractor={({ id }) => id}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => (
+        renderRow={(item) => (
           <LifterRow
+            key={item.id}
             lifter={item}
             action={actionFor?.(item)}
             onPress={opensProfiles ? undefined : null}

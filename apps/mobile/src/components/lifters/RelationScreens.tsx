@@ -3,9 +3,10 @@ import { socialApi } from '@social-gym/domain/social';
 import { router, useLocalSearchParams } from 'expo-router';
 import type { ReactElement } from 'react';
 
+import { BusyButton } from '@/components/common/BusyButton';
 import { goBack } from '@/components/common/navigation';
-import { Button, confirm, EmptyState, IconButton } from '@/components/ui';
-import { useApiList } from '@/data/queries';
+import { confirm, EmptyState, IconButton } from '@/components/ui';
+import { useApiList, useApiQuery } from '@/data/queries';
 import { useMe } from '@/store/me';
 
 import { LifterList } from './LifterList';
@@ -24,17 +25,24 @@ async function removeFollower({ id, handle }: LifterCard): Promise<void> {
   if (isSure) await changeRelation('removeFollower', id);
 }
 
+/** Whose list this is. Their profile, which leads here, has already been fetched. */
+function useHandleOf(userId: string): string | undefined {
+  const { data } = useApiQuery(socialApi.profile, { params: { userId } });
+  return data && `@${data.handle}`;
+}
+
 export function FollowersScreen(): ReactElement {
   const { id: userId } = useLocalSearchParams<{ id: string }>();
   const isOwn = useMe().id === userId;
   return (
     <LifterList
       title="Followers"
+      subtitle={useHandleOf(userId)}
       query={useApiList(socialApi.followers, { params: { userId }, query: {} })}
       empty={<EmptyState icon="people-outline" title="No followers yet" action={findLifters} />}
       actionFor={(lifter) =>
         isOwn && (
-          <Button
+          <BusyButton
             size="small"
             variant="ghost"
             label="Remove"
@@ -52,6 +60,7 @@ export function FollowingScreen(): ReactElement {
   return (
     <LifterList
       title="Following"
+      subtitle={useHandleOf(userId)}
       query={useApiList(socialApi.following, { params: { userId }, query: {} })}
       empty={
         <EmptyState icon="people-outline" title="Not following anyone yet" action={findLifters} />
@@ -68,7 +77,7 @@ export function RequestsScreen(): ReactElement {
       empty={<EmptyState icon="person-add-outline" title="Nobody is waiting" action={back} />}
       actionFor={({ id, handle }) => (
         <>
-          <Button
+          <BusyButton
             size="small"
             label="Accept"
             aria-label={`Accept @${handle}`}
@@ -100,7 +109,7 @@ export function BlockedScreen(): ReactElement {
         />
       }
       actionFor={({ id, handle }) => (
-        <Button
+        <BusyButton
           size="small"
           variant="secondary"
           label="Unblock"

@@ -4,16 +4,16 @@ import { useState, type ReactElement } from 'react';
 
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { PagedList } from '@/components/common/PagedList';
+import { PagedRows } from '@/components/common/PagedRows';
 import { useSettled } from '@/components/common/useSettled';
-import { Divider, EmptyState, Screen, SearchField } from '@/components/ui';
+import { EmptyState, Screen, SearchField } from '@/components/ui';
 import { useApiList } from '@/data/queries';
 
 import { LifterRow } from './LifterRow';
 
 const leaderboard = {
   label: 'Browse the leaderboard',
-  onPress: () => router.navigate('/leaderboard'),
+  onPress: () => router.dismissTo('/leaderboard'),
 };
 
 export function SearchScreen(): ReactElement {
@@ -22,24 +22,14 @@ export function SearchScreen(): ReactElement {
   const query = useApiList(socialApi.search, { query: { q } }, { enabled: q !== '', keep: false });
 
   return (
-    <Screen
-      title="Find lifters"
-      onBack={goBack}
-      scroll={false}
-      padded={false}
-      banner={
-        <>
-          <OfflineBanner />
-          <SearchField
-            label="Search lifters"
-            placeholder="Handle or name"
-            value={text}
-            onChangeText={setText}
-            autoFocus
-          />
-        </>
-      }
-    >
+    <Screen title="Find lifters" onBack={goBack} scroll={false} banner={<OfflineBanner />}>
+      <SearchField
+        label="Search lifters"
+        placeholder="Handle or name"
+        value={text}
+        onChangeText={setText}
+        autoFocus
+      />
       {q === '' ? (
         <EmptyState
           icon="search"
@@ -48,11 +38,9 @@ export function SearchScreen(): ReactElement {
           action={leaderboard}
         />
       ) : (
-        <PagedList
+        <PagedRows
           query={query}
-          keyExtractor={({ id }) => id}
-          ItemSeparatorComponent={Divider}
-          renderItem={({ item }) => <LifterRow lifter={item} />}
+          renderRow={(item) => <LifterRow lifter={item} />}
           empty={
             <EmptyState icon="search" title={`Nobody starts with “${q}”`} action={leaderboard} />
           }

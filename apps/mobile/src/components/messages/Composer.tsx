@@ -1,7 +1,7 @@
 import { messageTextSchema } from '@social-gym/domain/message';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { Platform, StyleSheet, TextInput, View } from 'react-native';
+import { StyleSheet, TextInput, View } from 'react-native';
 
 import { attempt } from '@/components/common/attempt';
 import { byName, sendTemplate } from '@/components/templates/actions';
@@ -12,8 +12,7 @@ import { sendMessage } from '@/sync/messages';
 import { useTemplates } from '@/sync/templates';
 import { spacing, useColors } from '@/theme';
 
-const CHARACTERS_PER_LINE = 24;
-const MOST_LINES = 4;
+import { messageFieldProps } from './messageFieldProps';
 
 /** What was typed and not sent, by recipient, so that leaving the thread loses nothing. */
 const useDrafts = createSavedStore<Record<string, string | undefined>>('message-drafts', {});
@@ -27,12 +26,6 @@ async function chooseTemplate(recipientId: string): Promise<void> {
   const options = templates.map((value) => ({ value, label: value.name }));
   const template = await choose({ title: 'Send a template', options });
   if (template) await sendTemplate(recipientId, template);
-}
-
-/** A phone's field grows with its text by itself, and a browser's must be told. */
-function linesOf(text: string): number {
-  const wrapped = Math.ceil(text.length / CHARACTERS_PER_LINE);
-  return Math.min(MOST_LINES, Math.max(wrapped, text.split('\n').length));
 }
 
 export function Composer({ recipientId }: { recipientId: string }): ReactElement {
@@ -66,7 +59,7 @@ export function Composer({ recipientId }: { recipientId: string }): ReactElement
         <View style={[field.box, styles.box, Boolean(error) && field.invalid]}>
           <TextInput
             multiline
-            numberOfLines={Platform.OS === 'web' ? linesOf(text) : undefined}
+            {...messageFieldProps(text, send)}
             aria-label="Message"
             aria-invalid={Boolean(error)}
             placeholder="Message"

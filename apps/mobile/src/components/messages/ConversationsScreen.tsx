@@ -6,9 +6,9 @@ import { useState, type ReactElement } from 'react';
 import { timeAgo } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
-import { PagedList } from '@/components/common/PagedList';
+import { PagedRows } from '@/components/common/PagedRows';
 import { LifterRow } from '@/components/lifters/LifterRow';
-import { Divider, EmptyState, IconButton, Pill, Screen, Stack, Text } from '@/components/ui';
+import { EmptyState, IconButton, Pill, Screen, Stack, Text } from '@/components/ui';
 import { useApiList } from '@/data/queries';
 import { previewOf } from '@/sync/messages';
 
@@ -45,15 +45,12 @@ export function ConversationsScreen(): ReactElement {
       title="Messages"
       onBack={goBack}
       scroll={false}
-      padded={false}
       banner={<OfflineBanner updatedAt={conversations.dataUpdatedAt} />}
       actions={<IconButton icon="create-outline" variant="outlined" {...newMessage} />}
     >
-      <PagedList
+      <PagedRows
         query={conversations}
-        keyExtractor={({ id }) => id}
-        ItemSeparatorComponent={Divider}
-        renderItem={({ item }) => <ConversationRow {...item} />}
+        renderRow={(item) => <ConversationRow {...item} />}
         empty={
           <EmptyState
             icon="chatbubbles-outline"

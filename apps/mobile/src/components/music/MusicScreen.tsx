@@ -64,7 +64,7 @@ export function MusicScreen(): ReactElement {
           ) : (
             <EmptyState
               icon="musical-notes-outline"
-              title="Nothing of this genre is downloaded"
+              title={library ? 'No tracks here yet' : 'Nothing of this genre is downloaded'}
               action={{ label: 'Show all tracks', onPress: () => setGenre(null) }}
             />
           )

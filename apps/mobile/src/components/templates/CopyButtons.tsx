@@ -1,10 +1,10 @@
 import { templateApi, type Template } from '@social-gym/domain/template';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { attempt } from '@/components/common/attempt';
-import { Button, Row, toast } from '@/components/ui';
+import { BusyButton } from '@/components/common/BusyButton';
+import { Row, toast } from '@/components/ui';
 import { refetch } from '@/data/queries';
 import { copyOf, keepCopy, useTemplates, type OwnTemplate } from '@/sync/templates';
 
@@ -25,32 +25,26 @@ export function CopyButtons({ source, askForCopy }: CopyButtonsProps): ReactElem
     return made;
   }
 
-  const run = useMutation({
-    mutationFn: () => attempt(async () => runTemplate(copy ?? (await makeCopy()))),
-  });
-  const save = useMutation({
-    mutationFn: () => attempt(makeCopy),
-    onSuccess: (isSaved) => isSaved && toast('Saved to your templates.', { tone: 'better' }),
-  });
+  async function save(): Promise<void> {
+    if (await attempt(makeCopy)) toast('Saved to your templates.', { tone: 'better' });
+  }
 
   return (
     <Row wrap>
-      <Button
+      <BusyButton
         variant="accent"
         icon="play"
         label="Run"
-        loading={run.isPending}
         style={styles.button}
-        onPress={() => run.mutate()}
+        onPress={() => attempt(async () => runTemplate(copy ?? (await makeCopy())))}
       />
-      <Button
+      <BusyButton
         variant="secondary"
         icon={copy ? 'checkmark' : 'bookmark-outline'}
         label={copy ? 'In Mine' : 'Save'}
         disabled={Boolean(copy)}
-        loading={save.isPending}
         style={styles.button}
-        onPress={() => save.mutate()}
+        onPress={save}
       />
     </Row>
   );

@@ -3,62 +3,13 @@ import type { LifterCard } from '@social-gym/domain/lifter';
 import { useQuery } from '@tanstack/react-query';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
-import { StyleSheet, View } from 'react-native';
 
-import { attempt } from '@/components/common/attempt';
-import { plural } from '@/components/common/plural';
 import { RecipientSheet } from '@/components/messages/RecipientSheet';
-import { Button, confirm, EmptyState, IconButton, LoadingState, Row } from '@/components/ui';
-import { useExerciseLookUp } from '@/sync/exercises';
-import { deleteTemplate, pullTemplates, useTemplates, type OwnTemplate } from '@/sync/templates';
-import { spacing } from '@/theme';
+import { EmptyState, LoadingState } from '@/components/ui';
+import { pullTemplates, useTemplates, type OwnTemplate } from '@/sync/templates';
 
-import { byName, runTemplate, sendTemplate } from './actions';
-import { TemplateCard } from './TemplateCard';
-
-function bylineOf({ hidden, saves = 0, ...template }: OwnTemplate): string {
-  if (hidden) return 'Hidden by a moderator: only you see it';
-  return template.public ? `Public · ${plural(saves, 'save')}` : 'Private';
-}
-
-async function askToDelete(template: OwnTemplate): Promise<void> {
-  const isSure = await confirm({
-    title: `Delete ${template.name}?`,
-    message: 'Your workouts stay, and so do the copies that others saved.',
-    confirmLabel: 'Delete',
-    destructive: true,
-  });
-  if (isSure) await attempt(() => deleteTemplate(template));
-}
-
-function OwnCard({ template, onSend }: { template: OwnTemplate; onSend(): void }): ReactElement {
-  const lookUp = useExerciseLookUp();
-  const items = template.items.map((item) => ({ ...item, name: lookUp(item.exerciseId).name }));
-  const edit = (): void => router.push(`/templates/edit?id=${template.id}`);
-  return (
-    <View style={styles.card}>
-      <TemplateCard {...template} items={items} byline={bylineOf(template)}>
-        <Row wrap>
-          <Button
-            variant="accent"
-            icon="play"
-            label="Run"
-            style={styles.run}
-            onPress={() => runTemplate(template)}
-          />
-          <IconButton icon="pencil-outline" label="Edit" variant="outlined" onPress={edit} />
-          <IconButton icon="paper-plane-outline" label="Send" variant="outlined" onPress={onSend} />
-          <IconButton
-            icon="trash-outline"
-            label="Delete"
-            variant="outlined"
-            onPress={() => askToDelete(template)}
-          />
-        </Row>
-      </TemplateCard>
-    </View>
-  );
-}
+import { byName, sendTemplate } from './actions';
+import { OwnCard } from './OwnCard';
 
 async function sendAndOpen(template: OwnTemplate, { id }: LifterCard): Promise<void> {
   if (await sendTemplate(id, template)) router.push(`/messages/${id}`);
@@ -105,5 +56,3 @@ export function OwnTemplates({ text, onBrowse }: { text: string; onBrowse(): voi
     </>
   );
 }
-
-const styles = StyleSheet.create({ card: { paddingBottom: spacing.md }, run: { flexGrow: 1 } });

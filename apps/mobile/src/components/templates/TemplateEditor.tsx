@@ -1,13 +1,12 @@
 import { TEMPLATE_LIMITS } from '@social-gym/domain/template';
-import { usePreventRemove } from 'expo-router/react-navigation';
-import { useEffect, useState, type ReactElement } from 'react';
+import { useState, type ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
 import { goBack } from '@/components/common/navigation';
+import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { ExercisePicker } from '@/components/exercises/ExercisePicker';
 import {
   Button,
-  confirm,
   RowGroup,
   Screen,
   SectionHeading,
@@ -50,7 +49,7 @@ export function TemplateEditor({ start }: { start: Partial<OwnTemplate> }): Reac
   const [form, setForm] = useState<TemplateForm>(initial);
   const [isPicking, setPicking] = useState(false);
   const [wasSubmitted, setSubmitted] = useState(false);
-  const [isLeaving, setLeaving] = useState(false);
+  const leave = useLeaveGuard(form !== initial);
   const { items } = form;
   const change = (fields: Partial<TemplateForm>): void => setForm({ ...form, ...fields });
   const result = readForm(form);
@@ -59,20 +58,12 @@ export function TemplateEditor({ start }: { start: Partial<OwnTemplate> }): Reac
       ? result.error?.issues.find(({ path }) => path.join('.') === field)?.message
       : undefined;
 
-  usePreventRemove(form !== initial && !isLeaving, async () => {
-    const question = { title: 'Leave without saving?', cancelLabel: 'Keep editing' };
-    setLeaving(await confirm({ ...question, confirmLabel: 'Leave', destructive: true }));
-  });
-  useEffect(() => {
-    if (isLeaving) goBack();
-  }, [isLeaving]);
-
   async function save(): Promise<void> {
     setSubmitted(true);
     // The field at fault may have scrolled out of view.
     if (!result.success) return toast(result.error.issues[0]!.message, { tone: 'danger' });
     if (!(await attempt(() => saveTemplate({ ...initial, ...result.data })))) return;
-    setLeaving(true);
+    leave();
     toast('Saved to your templates.', { tone: 'better' });
   }
 
@@ -84,6 +75,7 @@ export function TemplateEditor({ start }: { start: Partial<OwnTemplate> }): Reac
     >
       <TextField
         label="Name"
+        limit={TEMPLATE_LIMITS.name}
         value={form.name}
         error={errorOf('name')}
         onChangeText={(name) => change({ name })}
