@@ -1,5 +1,7 @@
 import { readFile } from 'node:fs/promises';
 
+import type { Page } from '@playwright/test';
+
 import { expect, expectAccessible, test } from './support/fixtures';
 
 const strongExport = [
@@ -9,12 +11,7 @@ const strongExport = [
   '2026-05-04 18:00:00,Upper,50m,Plank,1,0,0',
 ].join('\n');
 
-test('an imported file gives last time’s numbers, and can be exported and undone', async ({
-  server,
-  openApp,
-}) => {
-  const page = await openApp(await server.signUp());
-  await page.getByRole('button', { name: /^Import from/ }).click();
+async function chooseStrongExport(page: Page) {
   const chooser = page.waitForEvent('filechooser');
   await page.getByRole('button', { name: 'Choose a file' }).click();
   await (
@@ -22,6 +19,15 @@ test('an imported file gives last time’s numbers, and can be exported and undo
   ).setFiles({ name: 'strong.csv', mimeType: 'text/csv', buffer: Buffer.from(strongExport) });
 
   await page.getByText('Kilograms').click();
+}
+
+test('an imported file gives last time’s numbers, and can be exported and undone', async ({
+  server,
+  openApp,
+}) => {
+  const page = await openApp(await server.signUp());
+  await page.getByRole('button', { name: /^Import from/ }).click();
+  await chooseStrongExport(page);
   await expect(page.getByText('Line 4')).toBeVisible();
   await expectAccessible(page);
   await page.getByRole('button', { name: /House Row/ }).click();
@@ -47,4 +53,14 @@ test('an imported file gives last time’s numbers, and can be exported and undo
   await expect(page.getByText('Your imports')).toBeHidden();
   await page.goto('/history');
   await expect(page.getByText('No sessions yet')).toBeVisible();
+});
+
+test('an import that is undone at once is no longer announced', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp(), '/import');
+  await chooseStrongExport(page);
+  await page.getByRole('button', { name: 'Import 1 workout' }).click();
+  await expect(page.getByText('Imported 1 workout')).toBeVisible();
+  await page.getByRole('button', { name: 'Undo', exact: true }).click();
+  await page.getByRole('button', { name: 'Undo import' }).click();
+  await expect(page.getByText('Imported 1 workout')).toBeHidden();
 });

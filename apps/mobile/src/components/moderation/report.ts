@@ -18,21 +18,15 @@ const REASONS: Record<ReportType, string[]> = {
   ],
 };
 
-const GOES_FOR_GOOD = 'You will no longer see it, and a moderator will look at it.';
-
-const OUTCOMES: Record<ReportType, string> = {
-  post: GOES_FOR_GOOD,
-  comment: GOES_FOR_GOOD,
-  template: GOES_FOR_GOOD,
-  user: 'You will not see them or their messages until a moderator has decided.',
-  lift: 'A moderator will look at it.',
-};
-
 /** Asks why, and reports. It resolves to true once reported: the caller then drops it from view. */
 export async function reportContent({ type, id }: ReportTarget): Promise<boolean> {
+  const outcome =
+    type === 'user'
+      ? 'You will not see them or their messages until a moderator has decided.'
+      : 'You will no longer see it, and a moderator will look at it.';
   const reason = await choose({
     title: `Report this ${type === 'user' ? 'lifter' : type}`,
-    message: `${OUTCOMES[type]} The lifter is not told who reported it.`,
+    message: `${outcome} The lifter is not told who reported it.`,
     options: [...REASONS[type], 'Something else'].map((label) => ({ value: label, label })),
   });
   if (!reason) return false;

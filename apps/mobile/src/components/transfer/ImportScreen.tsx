@@ -120,7 +120,7 @@ export function ImportScreen(): ReactElement {
           ) : (
             <Introduction />
           )}
-          <PastImports />
+          <PastImports onUndone={run.reset} />
         </>
       )}
     </Screen>

@@ -1,30 +1,29 @@
 import { MAX_PAGE_SIZE } from '@social-gym/domain/api';
 import { importApi } from '@social-gym/domain/transfer';
-import { useMutation } from '@tanstack/react-query';
 import type { ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
+import { BusyButton } from '@/components/common/BusyButton';
 import { timeAgo } from '@/components/common/dates';
 import { plural } from '@/components/common/plural';
-import { Button, confirm, ListRow, RowGroup, SectionHeading } from '@/components/ui';
+import { confirm, ListRow, RowGroup, SectionHeading } from '@/components/ui';
 import { useApiQuery } from '@/data/queries';
 
 import { undoImport } from './import-calls';
 
-async function confirmUndo({ id, workouts }: { id: string; workouts: number }): Promise<void> {
+async function confirmUndo({ id, workouts }: { id: string; workouts: number }): Promise<boolean> {
   const isSure = await confirm({
     title: 'Undo this import?',
     message: `Its ${plural(workouts, 'workout')} will be deleted. Anything that you have edited since stays.`,
     confirmLabel: 'Undo import',
     destructive: true,
   });
-  if (isSure) await attempt(() => undoImport(id));
+  return isSure && attempt(() => undoImport(id));
 }
 
-export function PastImports(): ReactElement | null {
+export function PastImports({ onUndone }: { onUndone(): void }): ReactElement | null {
   const imports =
     useApiQuery(importApi.list, { query: { limit: MAX_PAGE_SIZE } }).data?.items ?? [];
-  const undo = useMutation({ mutationFn: confirmUndo });
   if (imports.length === 0) return null;
   return (
     <>
@@ -36,12 +35,11 @@ export function PastImports(): ReactElement | null {
             title={each.fileName || 'Import'}
             subtitle={`${plural(each.workouts, 'workout')} · ${timeAgo(each.createdAt)}`}
             action={
-              <Button
+              <BusyButton
                 size="small"
                 variant="ghost"
                 label="Undo"
-                loading={undo.isPending && undo.variables.id === each.id}
-                onPress={() => undo.mutate(each)}
+                onPress={async () => (await confirmUndo(each)) && onUndone()}
               />
             }
           />
