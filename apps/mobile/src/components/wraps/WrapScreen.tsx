@@ -15,6 +15,7 @@ import { PERIOD_LABELS } from './labels';
 import { DESIGN_SIZE } from './story-parts';
 import { StoryCard } from './StoryCard';
 import { useWrap } from './useWrap';
+import { withFonts } from './withFonts';
 
 /** The header and the Share button. */
 const SURROUND_HEIGHT = 170;
@@ -55,7 +56,7 @@ function WrapCards({ wrap, banner }: { wrap: Wrap; banner: ReactElement }): Reac
   async function share(): Promise<void> {
     const name = `social-gym-${wrap.id}${pages > 1 ? `-card-${page}` : ''}.png`;
     setSharing(true);
-    await captureStory(fullSize)
+    await withFonts(() => captureStory(fullSize))
       .then((uri) => shareFile({ name, mimeType: 'image/png', uri }))
       .catch(() => toast('The image could not be shared. Try again.', { tone: 'danger' }));
     setSharing(false);
