@@ -2,6 +2,7 @@ const { getDefaultConfig } = require('expo/metro-config');
 
 const config = getDefaultConfig(__dirname);
 const lazyImport = require.resolve('./plugins/lazy-import.js');
+const fallback = require.resolve('./src/components/shell/SuspenseFallback.tsx');
 
 // Metro keeps unused exports. Zod only re-exports these: its messages in every language (the English
 // ones have a path of their own), its compiler, and its ways to store and load a schema.
@@ -13,6 +14,10 @@ config.resolver.resolveRequest = (context, name, platform) => {
   const isDynamicImport = name === config.transformer.asyncRequireModulePath;
   if (platform === 'web' && isDynamicImport && origin !== lazyImport) {
     return { type: 'sourceFile', filePath: lazyImport };
+  }
+  // With lazy routes, the router ignores a layout's own fallback and draws nothing.
+  if (platform === 'web' && name === './views/SuspenseFallback' && origin.includes('expo-router')) {
+    return { type: 'sourceFile', filePath: fallback };
   }
   return context.resolveRequest(context, name, platform);
 };

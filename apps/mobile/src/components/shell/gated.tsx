@@ -4,6 +4,7 @@ import { lazy, Suspense, type ComponentType, type ReactElement } from 'react';
 import { useRefusal } from '@/store/me';
 
 import { NotFoundScreen } from './NotFoundScreen';
+import { SuspenseFallback } from './SuspenseFallback';
 
 const PaywallScreen = lazy(async () => ({
   default: (await import('@/components/subscription/PaywallScreen')).PaywallScreen,
@@ -18,6 +19,10 @@ export function gated(access: Access, Screen: ComponentType): ComponentType {
     const refusal = useRefusal(access);
     if (refusal === null) return <Screen />;
     if (refusal === 'moderators_only') return <NotFoundScreen />;
-    return <Suspense>{refusal === 'banned' ? <BannedScreen /> : <PaywallScreen />}</Suspense>;
+    return (
+      <Suspense fallback={<SuspenseFallback />}>
+        {refusal === 'banned' ? <BannedScreen /> : <PaywallScreen />}
+      </Suspense>
+    );
   };
 }

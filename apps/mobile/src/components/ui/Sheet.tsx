@@ -71,7 +71,13 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
           ]}
         >
           <Row justify="space-between" style={styles.header}>
-            <Text variant="title" level={2} numberOfLines={3} maxFontSizeMultiplier={1.4}>
+            <Text
+              variant="title"
+              level={2}
+              numberOfLines={3}
+              maxFontSizeMultiplier={1.4}
+              style={styles.title}
+            >
               {title}
             </Text>
             <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
@@ -107,6 +113,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.page,
   },
   fill: { flex: 1 },
+  title: { flex: 1, minWidth: 0 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg, paddingBottom: 0 },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
   footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
