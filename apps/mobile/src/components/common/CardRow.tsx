@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import { View } from 'react-native';
+import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, radii } from '@/theme';
 
@@ -7,14 +7,17 @@ interface CardRowProps {
   index: number;
   /** How many rows the list has. */
   count: number;
+  style?: StyleProp<ViewStyle>;
   children: ReactNode;
 }
 
 /** One row of a long list. Together the rows look like a `RowGroup`. */
-export function CardRow({ index, count, children }: CardRowProps): ReactElement {
+export function CardRow({ index, count, style, children }: CardRowProps): ReactElement {
   const styles = useStyles();
   return (
-    <View style={[styles.row, index === 0 && styles.first, index === count - 1 && styles.last]}>
+    <View
+      style={[styles.row, index === 0 && styles.first, index === count - 1 && styles.last, style]}
+    >
       {children}
     </View>
   );

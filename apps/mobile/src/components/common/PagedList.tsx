@@ -1,16 +1,19 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
-import { useState, type ReactElement, type Ref } from 'react';
+import type { ReactElement, Ref } from 'react';
 
 import { Button, LoadingState } from '@/components/ui';
 import { itemsOf, type PagedQuery } from '@/data/queries';
 
 import { isGone, QueryView } from './QueryView';
+import { usePullToRefresh } from './usePullToRefresh';
 
 type PagedListProps<Item> = Omit<FlashListProps<Item>, 'data'> & {
   query: PagedQuery<{ items: Item[] }>;
   /** Takes the place of the query's own items, to add unsent ones or leave some out. */
   items?: Item[];
   empty: ReactElement;
+  /** What a pull does, if not to refetch every page. */
+  reload?: () => Promise<unknown>;
   listRef?: Ref<FlashListRef<Item>>;
 };
 
@@ -20,16 +23,11 @@ export function PagedList<Item>({
   items = itemsOf(query),
   empty,
   listRef,
+  reload = query.refetch,
   ...list
 }: PagedListProps<Item>): ReactElement {
-  const [isRefreshing, setRefreshing] = useState(false);
+  const pull = usePullToRefresh(reload);
   const loadMore = (): void => void query.fetchNextPage();
-
-  const refresh = async (): Promise<void> => {
-    setRefreshing(true);
-    await query.refetch();
-    setRefreshing(false);
-  };
 
   const footer = query.isFetchingNextPage ? (
     <LoadingState label="Loading more" />
@@ -43,8 +41,7 @@ export function PagedList<Item>({
       data={isGone(query.error) ? [] : items}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      {...pull}
       onEndReachedThreshold={2}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)

@@ -166,5 +166,5 @@ function OpenPicker({
 
 const styles = StyleSheet.create({
   fill: { flex: 1 },
-  list: { marginHorizontal: -spacing.lg, marginBottom: -spacing.sm },
+  list: { marginHorizontal: -spacing.lg, marginBottom: -spacing.lg },
 });

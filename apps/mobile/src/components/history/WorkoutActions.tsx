@@ -4,10 +4,12 @@ import type { ReactElement } from 'react';
 import { attempt } from '@/components/common/attempt';
 import { goBack } from '@/components/common/navigation';
 import { saveWorkoutAsTemplate } from '@/components/templates/save-workout';
-import { confirm, ListRow, RowGroup, SwitchRow, toast } from '@/components/ui';
+import { confirm, ListRow, RowGroup, toast } from '@/components/ui';
 import { AddLiftMedia } from '@/components/wall/AddLiftMedia';
 import { useConfirmedWorkouts } from '@/sync/confirmed-workouts';
 import { deleteWorkout, setWorkoutShared, type OwnWorkout } from '@/sync/history';
+
+import { ShareSwitch } from './ShareSwitch';
 
 async function askToDelete(workout: OwnWorkout): Promise<void> {
   const isSure = await confirm({
@@ -29,9 +31,7 @@ export function WorkoutActions({ workout }: { workout: OwnWorkout }): ReactEleme
   return (
     <>
       <RowGroup>
-        <SwitchRow
-          title="Post to followers"
-          subtitle="Your lifts count for your rank either way"
+        <ShareSwitch
           value={shared}
           onChange={(value) => attempt(() => setWorkoutShared(id, value))}
         />

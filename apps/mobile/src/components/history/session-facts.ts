@@ -23,9 +23,9 @@ export function sessionLine(summary: WorkoutSummary, unit: Unit): string {
   const minutes = minutesOf(summary);
   const work =
     summary.volumeKg > 0
-      ? `${formatVolume(summary.volumeKg, unit)} ${unit}`
+      ? `${formatVolume(summary.volumeKg, unit)}\u00a0${unit}`
       : plural(summary.bests.length, 'exercise');
-  return [dayLabel(summary.localDate), minutes > 0 && `${minutes} min`, work]
+  return [dayLabel(summary.localDate), minutes > 0 && `${minutes}\u00a0min`, work]
     .filter(Boolean)
     .join(' · ');
 }

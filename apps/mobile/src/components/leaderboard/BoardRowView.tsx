@@ -1,24 +1,25 @@
 import { formatScore, type BoardRow } from '@social-gym/domain/leaderboard';
 import { router } from 'expo-router';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
 
-import { Avatar, choose, Icon, Text, Touchable } from '@/components/ui';
+import { CardRow } from '@/components/common/CardRow';
+import { Avatar, choose, Icon, Text, Touchable, useIsNarrow } from '@/components/ui';
 import { useMe } from '@/store/me';
-import { makeStyles, radii, spacing } from '@/theme';
+import { makeStyles, spacing } from '@/theme';
 
 import { RankMark } from './RankMark';
 import { reportLift } from './report-lift';
 
 interface BoardRowViewProps {
   row: BoardRow;
-  isFirst: boolean;
-  isLast: boolean;
+  index: number;
+  count: number;
 }
 
 /** The row opens the lifter. Its figure, or a long press, offers to report the lift. */
-export function BoardRowView({ row, isFirst, isLast }: BoardRowViewProps): ReactElement {
+export function BoardRowView({ row, index, count }: BoardRowViewProps): ReactElement {
   const styles = useStyles();
+  const isNarrow = useIsNarrow();
   const { id, unit } = useMe();
   const { rank, userId, handle, videoPostId } = row;
   const isOwn = userId === id;
@@ -39,16 +40,16 @@ export function BoardRowView({ row, isFirst, isLast }: BoardRowViewProps): React
   }
 
   return (
-    <View style={[styles.row, isFirst && styles.first, isLast && styles.last, isOwn && styles.own]}>
+    <CardRow index={index} count={count} style={[styles.row, isOwn && styles.own]}>
       <Touchable
         role="link"
         aria-label={`Rank ${rank}, @${handle}${isOwn ? ' (you)' : ''}, ${score} ${unit}`}
         onPress={openLifter}
         onLongPress={isOwn ? undefined : openMenu}
-        style={styles.lifter}
+        style={[styles.lifter, isNarrow && styles.narrowLifter]}
       >
         <RankMark rank={rank} />
-        <Avatar name={row.displayName} uri={row.avatarUrl} />
+        <Avatar name={row.displayName} uri={row.avatarUrl} size={isNarrow ? 28 : undefined} />
         <Text variant="label" numberOfLines={1}>
           @{handle}
         </Text>
@@ -70,21 +71,12 @@ export function BoardRowView({ row, isFirst, isLast }: BoardRowViewProps): React
       >
         <Text variant="figure">{score}</Text>
       </Touchable>
-    </View>
+    </CardRow>
   );
 }
 
 const useStyles = makeStyles((colors) => ({
-  row: {
-    flexDirection: 'row',
-    marginHorizontal: spacing.lg,
-    borderWidth: 1,
-    borderTopWidth: 0,
-    borderColor: colors.border,
-    backgroundColor: colors.card,
-  },
-  first: { borderTopWidth: 1, borderTopLeftRadius: radii.card, borderTopRightRadius: radii.card },
-  last: { borderBottomLeftRadius: radii.card, borderBottomRightRadius: radii.card },
+  row: { flexDirection: 'row', marginHorizontal: spacing.lg },
   own: { backgroundColor: colors.accentTint },
   lifter: {
     flex: 1,
@@ -95,6 +87,8 @@ const useStyles = makeStyles((colors) => ({
     paddingVertical: spacing.sm,
     paddingLeft: spacing.md,
   },
-  video: { alignItems: 'center' },
+  narrowLifter: { gap: 6, paddingVertical: spacing.md },
+  // The target keeps its width, and lends some of it to the handle.
+  video: { alignItems: 'flex-end', marginLeft: -spacing.md, paddingRight: spacing.xs },
   score: { alignItems: 'flex-end', paddingRight: spacing.lg },
 }));

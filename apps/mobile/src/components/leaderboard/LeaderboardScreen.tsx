@@ -24,7 +24,10 @@ export function LeaderboardScreen(): ReactElement {
   const me = useMe();
   const list = useRef<FlashListRef<BoardRow>>(null);
   const [choice, setChoice] = useBoardChoice();
-  const { query, rows, isAroundMe, loadAbove, jumpToMe, backToTop } = useBoard(choice, list);
+  const { query, rows, isAroundMe, isJumping, loadAbove, jumpToMe, backToTop } = useBoard(
+    choice,
+    list,
+  );
   const [isWeighing, setWeighing] = useState(false);
   const board = query.data?.pages[0];
 
@@ -73,6 +76,7 @@ export function LeaderboardScreen(): ReactElement {
             choice={choice}
             standing={board.me}
             fetchedAt={query.dataUpdatedAt}
+            isJumping={isJumping}
             onJump={jumpToMe}
             onLogBodyweight={() => setWeighing(true)}
             onShowOwnClass={showOwnClass}
@@ -90,7 +94,7 @@ export function LeaderboardScreen(): ReactElement {
         onStartReachedThreshold={0.5}
         maintainVisibleContentPosition={{ disabled: !isAroundMe }}
         renderItem={({ item, index }) => (
-          <BoardRowView row={item} isFirst={index === 0} isLast={index === rows.length - 1} />
+          <BoardRowView row={item} index={index} count={rows.length} />
         )}
         empty={<EmptyBoard choice={choice} onChange={setChoice} />}
       />

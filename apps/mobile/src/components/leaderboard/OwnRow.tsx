@@ -1,11 +1,11 @@
 import { formatScore, type BoardChoice, type OwnStanding } from '@social-gym/domain/leaderboard';
 import type { ReactElement } from 'react';
-import { View } from 'react-native';
+import { ActivityIndicator, View } from 'react-native';
 
 import { Avatar, Pill, Row, Text, Touchable } from '@/components/ui';
 import { boardKey } from '@/store/leaderboard';
 import { useMe } from '@/store/me';
-import { makeStyles, radii, spacing } from '@/theme';
+import { makeStyles, radii, spacing, useColors } from '@/theme';
 
 import { RankMark } from './RankMark';
 import { Unranked, type Remedies } from './Unranked';
@@ -16,13 +16,21 @@ interface OwnRowProps<Standing = OwnStanding> extends Remedies {
   choice: BoardChoice;
   standing: Standing;
   fetchedAt: number;
+  isJumping: boolean;
   onJump: () => void;
 }
 
 type Ranked = Extract<OwnStanding, { rank: number }>;
 
-function RankedRow({ choice, standing, fetchedAt, onJump }: OwnRowProps<Ranked>): ReactElement {
+function RankedRow({
+  choice,
+  standing,
+  fetchedAt,
+  isJumping,
+  onJump,
+}: OwnRowProps<Ranked>): ReactElement {
   const styles = useStyles();
+  const { accent } = useColors();
   const { displayName, avatarUrl, unit } = useMe();
   const { rank, e1rm, heldE1rm } = standing;
   const movement = useMovement(boardKey(choice), rank, fetchedAt);
@@ -52,6 +60,7 @@ function RankedRow({ choice, standing, fetchedAt, onJump }: OwnRowProps<Ranked>)
             label={movement.label}
           />
         )}
+        {isJumping && <ActivityIndicator aria-hidden color={accent} />}
         {pending ? <Pill tone="warning" label={pending} /> : null}
       </Row>
       <Text variant="figure" style={styles.score}>

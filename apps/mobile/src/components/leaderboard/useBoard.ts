@@ -8,6 +8,9 @@ import type { FlashListRef } from '@shopify/flash-list';
 import { useFocusEffect } from 'expo-router';
 import { useEffect, useRef, useState, type RefObject } from 'react';
 
+import { useTabPress } from '@/components/common/useTabPress';
+import { toast } from '@/components/ui';
+import { messageOf } from '@/data/api-failure';
 import { itemsOf, refetch, useApiList, type PagedQuery } from '@/data/queries';
 import { useExerciseSettings } from '@/store/exercise-settings';
 import { boardKey } from '@/store/leaderboard';
@@ -21,6 +24,8 @@ export interface BoardView {
   rows: BoardRow[];
   /** Whether the rows start somewhere above the lifter, and not at the top. */
   isAroundMe: boolean;
+  /** Whether the rows around the lifter are on their way. */
+  isJumping: boolean;
   loadAbove(): void;
   jumpToMe(): void;
   backToTop(): void;
@@ -73,10 +78,22 @@ export function useBoard(
     return () => cancelAnimationFrame(frame);
   }, [isAroundMe, ownIndex, list]);
 
+  const jumpFailure = wantsAround && !isAroundMe ? around.error : null;
+  useEffect(() => {
+    if (jumpFailure) toast(messageOf(jumpFailure), { tone: 'danger' });
+  }, [jumpFailure]);
+
+  function backToTop(): void {
+    setAroundOn(null);
+    list.current?.scrollToOffset({ offset: 0 });
+  }
+  useTabPress(backToTop);
+
   return {
     query,
     rows,
     isAroundMe,
+    isJumping: wantsAround && !isAroundMe && around.isFetching,
     loadAbove() {
       if (hasLanded.current && query.hasPreviousPage && !query.isFetching) {
         void query.fetchPreviousPage();
@@ -88,9 +105,6 @@ export function useBoard(
       } else if (wantsAround) void around.refetch();
       else setAroundOn(boardKey(choice));
     },
-    backToTop() {
-      setAroundOn(null);
-      list.current?.scrollToOffset({ offset: 0 });
-    },
+    backToTop,
   };
 }

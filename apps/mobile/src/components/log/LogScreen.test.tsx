@@ -14,7 +14,10 @@ import { tap } from '@/testing/workout-screens';
 
 import { LogScreen } from './LogScreen';
 
-jest.mock('expo-router', () => ({ router: { navigate: jest.fn(), push: jest.fn() } }));
+jest.mock('expo-router', () => ({
+  router: { navigate: jest.fn(), push: jest.fn() },
+  useScrollToTop: jest.fn(),
+}));
 jest.mock('@/services/rest-alarm', () => ({ setRestAlarm: jest.fn() }));
 
 async function logged(name, lifts, daysAgo) {

@@ -1,11 +1,12 @@
 import { nextSession, ROTATION_WINDOW } from '@social-gym/domain/progression';
 import { weekStartOf } from '@social-gym/domain/time';
 import { formatVolume } from '@social-gym/domain/weight';
-import { router } from 'expo-router';
-import { useState, type ReactElement } from 'react';
-import { StyleSheet } from 'react-native';
+import { router, useScrollToTop } from 'expo-router';
+import { useRef, type ReactElement } from 'react';
+import { StyleSheet, type ScrollView } from 'react-native';
 
 import { formatDate } from '@/components/common/dates';
+import { usePullToRefresh } from '@/components/common/usePullToRefresh';
 import { repeatWorkout } from '@/components/history/repeat';
 import { sessionTitle } from '@/components/history/session-facts';
 import { SessionRow } from '@/components/history/SessionRow';
@@ -98,13 +99,9 @@ function RecentTraining({ today }: { today: string }): ReactElement | null {
 export function LogScreen(): ReactElement {
   const today = useToday();
   const isLapsed = useRefusal('subscriber') !== null;
-  const [isRefreshing, setRefreshing] = useState(false);
-
-  async function refresh(): Promise<void> {
-    setRefreshing(true);
-    await syncNow();
-    setRefreshing(false);
-  }
+  const pull = usePullToRefresh(syncNow);
+  const scroller = useRef<ScrollView>(null);
+  useScrollToTop(scroller);
 
   return (
     <Screen
@@ -115,8 +112,8 @@ export function LogScreen(): ReactElement {
         <IconButton icon="time-outline" label="History" variant="outlined" onPress={openHistory} />
       }
       banner={<SyncBanner />}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      scrollRef={scroller}
+      {...pull}
     >
       {isLapsed && (
         <Banner

@@ -69,8 +69,7 @@ export function CommentComposer({ target, onSent }: CommentComposerProps): React
     <Row style={styles.bar}>
       <TextField
         label="Add a comment"
-        multiline
-        numberOfLines={3}
+        grows
         limit={MAX_COMMENT_LENGTH}
         value={text}
         error={(text.trim() && fault) || failure}
@@ -100,5 +99,5 @@ const useStyles = makeStyles((colors) => ({
     borderTopColor: colors.border,
   },
   field: { flex: 1 },
-  send: { alignSelf: 'flex-start', marginTop: spacing.xl },
+  send: { alignSelf: 'flex-start', marginTop: spacing.xxl - 2 },
 }));

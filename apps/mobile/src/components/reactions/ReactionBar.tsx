@@ -1,4 +1,5 @@
 import type { Reactions, ReactionTarget } from '@social-gym/domain/reactions';
+import { formatNumber } from '@social-gym/domain/weight';
 import type { ReactElement } from 'react';
 import { StyleSheet, View } from 'react-native';
 
@@ -29,7 +30,7 @@ export function ReactionBar({ target, reactions }: ReactionBarProps): ReactEleme
       >
         <Icon name={cheered ? 'flame' : 'flame-outline'} size={24} tone={tone} />
         <Text variant="label" tone={tone}>
-          {cheerCount.toLocaleString('en')}
+          {formatNumber(cheerCount)}
         </Text>
       </Touchable>
       <Touchable
@@ -38,7 +39,7 @@ export function ReactionBar({ target, reactions }: ReactionBarProps): ReactEleme
         style={styles.control}
       >
         <Icon name="chatbubble-outline" size={22} />
-        <Text variant="label">{commentCount.toLocaleString('en')}</Text>
+        <Text variant="label">{formatNumber(commentCount)}</Text>
       </Touchable>
     </View>
   );

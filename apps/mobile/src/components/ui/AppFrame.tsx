@@ -8,6 +8,11 @@ export function useColumnWidth(): number {
   return Math.min(useWindowDimensions().width, sizes.column);
 }
 
+/** True on the smallest phones, where margins give way to words and figures. */
+export function useIsNarrow(): boolean {
+  return useColumnWidth() < 360;
+}
+
 /** Fills a phone, and is a centred column on a wider window. */
 export function AppFrame({ children }: { children: ReactNode }): ReactElement {
   const styles = useStyles();

@@ -1,7 +1,7 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView } from 'react-native';
+import { ScrollView, useWindowDimensions } from 'react-native';
 
-import { makeStyles, radii, spacing } from '@/theme';
+import { makeStyles, radii, sizes, spacing } from '@/theme';
 
 import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
@@ -41,7 +41,14 @@ type ChipRowProps = { children: ReactNode; wrap?: boolean };
 /** One line of chips that scrolls under the page's margins, or several lines with `wrap`. */
 export function ChipRow({ children, wrap }: ChipRowProps): ReactElement {
   const styles = useStyles();
-  if (wrap) return <Row wrap>{children}</Row>;
+  const { width, height } = useWindowDimensions();
+  // A mouse cannot swipe, so on a large window no chip may lie beyond the edge.
+  if (wrap || Math.min(width, height) > sizes.column)
+    return (
+      <Row wrap style={styles.wrapped}>
+        {children}
+      </Row>
+    );
   return (
     <ScrollView
       horizontal
@@ -67,6 +74,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
+  wrapped: { gap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   line: { gap: 6, paddingHorizontal: spacing.lg },
 }));

@@ -1,5 +1,5 @@
 import type { ReactElement, ReactNode } from 'react';
-import type { StyleProp, ViewStyle } from 'react-native';
+import { Platform, type StyleProp, type TextInputProps, type ViewStyle } from 'react-native';
 
 import { makeStyles, radii, spacing, typography } from '@/theme';
 
@@ -53,6 +53,18 @@ export function Field({
   );
 }
 
+const LETTERS_PER_LINE = 24;
+const MOST_LINES = 4;
+
+/** For a field that starts on one line. A phone's grows by itself, and a browser's must be told. */
+export function growingWith(text: string): TextInputProps {
+  const lines = Math.max(Math.ceil(text.length / LETTERS_PER_LINE), text.split('\n').length);
+  return {
+    multiline: true,
+    numberOfLines: Platform.OS === 'web' ? Math.min(MOST_LINES, lines) : undefined,
+  };
+}
+
 export const useFieldStyles = makeStyles((colors) => ({
   box: {
     flexDirection: 'row',
@@ -78,6 +90,7 @@ export const useFieldStyles = makeStyles((colors) => ({
     outlineStyle: 'solid',
     outlineWidth: 0,
   },
+  growing: { maxHeight: 120 },
   multiline: { minHeight: 96, textAlignVertical: 'top' },
   suffix: { paddingRight: spacing.md },
 }));

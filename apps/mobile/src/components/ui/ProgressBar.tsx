@@ -8,11 +8,10 @@ type ProgressBarProps = {
   value: number;
   /** The accessible name. */
   label: string;
-  onHero?: boolean;
   style?: StyleProp<ViewStyle>;
 };
 
-export function ProgressBar({ value, label, onHero, style }: ProgressBarProps): ReactElement {
+export function ProgressBar({ value, label, style }: ProgressBarProps): ReactElement {
   const styles = useStyles();
   const percent = Math.min(100, Math.max(0, value * 100 || 0));
   return (
@@ -23,7 +22,7 @@ export function ProgressBar({ value, label, onHero, style }: ProgressBarProps): 
       aria-valuemin={0}
       aria-valuemax={100}
       aria-valuenow={Math.round(percent)}
-      style={[styles.track, onHero && styles.heroTrack, style]}
+      style={[styles.track, style]}
     >
       <View style={[styles.bar, { width: `${percent}%` }]} />
     </View>
@@ -37,6 +36,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.border,
     overflow: 'hidden',
   },
-  heroTrack: { backgroundColor: colors.heroFill },
   bar: { height: '100%', backgroundColor: colors.action },
 }));

@@ -5,6 +5,7 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { makeStyles, spacing } from '@/theme';
 
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
+import { useFooterEdge } from './useFooterEdge';
 
 export type ScreenProps = Partial<ScreenHeaderProps> & {
   children?: ReactNode;
@@ -41,6 +42,7 @@ export function Screen({
 }: ScreenProps): ReactElement {
   const styles = useStyles();
   const insets = useSafeAreaInsets();
+  const { edge, bodyProps } = useFooterEdge();
   const top = header ?? (title === undefined ? null : <ScreenHeader title={title} {...heading} />);
   const body = padded && [styles.padded, !top && styles.headless];
   return (
@@ -52,6 +54,7 @@ export function Screen({
         {scroll ? (
           <ScrollView
             ref={scrollRef}
+            {...(footer ? bodyProps : null)}
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             refreshControl={
@@ -65,7 +68,7 @@ export function Screen({
         ) : (
           <View style={[styles.fill, body]}>{children}</View>
         )}
-        {footer ? <View style={padded && styles.footer}>{footer}</View> : null}
+        {footer ? <View style={padded && [styles.footer, edge]}>{footer}</View> : null}
       </KeyboardAvoidingView>
     </View>
   );

@@ -3,7 +3,7 @@ import { View, type StyleProp, type ViewStyle } from 'react-native';
 
 import { makeStyles, radii, spacing } from '@/theme';
 
-import { useColumnWidth } from './AppFrame';
+import { useIsNarrow } from './AppFrame';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -26,7 +26,7 @@ export function Segmented<Value extends string | number>({
   style,
 }: SegmentedProps<Value>): ReactElement {
   const styles = useStyles();
-  const crowded = useColumnWidth() < 360 && options.length > 3;
+  const crowded = useIsNarrow() && options.length > 3;
   return (
     <View role="radiogroup" aria-label={label} style={[styles.track, style]}>
       {options.map((option) => {

@@ -19,6 +19,7 @@ import { Layer } from './Layer';
 import { Text } from './Text';
 import { ToastHost } from './ToastHost';
 import { useEntrance } from './useEntrance';
+import { useFooterEdge } from './useFooterEdge';
 import { useCovered } from './useLayerOrder';
 
 type SheetProps = {
@@ -41,6 +42,7 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
   const styles = useStyles();
   const insets = useSafeAreaInsets();
   const translateY = useEntrance(160);
+  const { edge, bodyProps } = useFooterEdge();
   const covered = useCovered();
 
   // A keyboard left open by the screen below would cover the sheet. The field is noted during the
@@ -83,13 +85,17 @@ function OpenSheet({ title, onClose, children, footer, scroll = true }: SheetPro
             <IconButton icon="close" label="Close" tone="muted" onPress={() => onClose()} />
           </Row>
           {scroll ? (
-            <ScrollView keyboardShouldPersistTaps="handled" contentContainerStyle={styles.body}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              contentContainerStyle={styles.body}
+              {...bodyProps}
+            >
               {children}
             </ScrollView>
           ) : (
             <View style={[styles.body, styles.fill]}>{children}</View>
           )}
-          {footer ? <View style={styles.footer}>{footer}</View> : null}
+          {footer ? <View style={[styles.footer, edge]}>{footer}</View> : null}
         </Animated.View>
       </KeyboardAvoidingView>
       <ToastHost covered={covered} />
@@ -116,5 +122,5 @@ const useStyles = makeStyles((colors) => ({
   title: { flex: 1, minWidth: 0 },
   header: { padding: spacing.sm, paddingLeft: spacing.lg, paddingBottom: 0 },
   body: { gap: spacing.md, padding: spacing.lg, paddingTop: spacing.xs },
-  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: 0 },
+  footer: { gap: spacing.sm, padding: spacing.lg, paddingTop: spacing.sm },
 }));

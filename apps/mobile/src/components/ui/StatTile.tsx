@@ -3,6 +3,7 @@ import { StyleSheet, useWindowDimensions } from 'react-native';
 
 import { spacing, typography } from '@/theme';
 
+import { useIsNarrow } from './AppFrame';
 import { Card } from './Card';
 import { Row } from './Flex';
 import { Text } from './Text';
@@ -16,16 +17,24 @@ type StatTileProps = {
 
 /** The width of a digit of the condensed face, as a share of its size. */
 const DIGIT_WIDTH = 0.46;
+const UNIT_LETTER_WIDTH = 7;
+/** A figure that would have to be smaller than this sends its unit to the next line. */
+const SMALLEST_BESIDE_UNIT = 18;
 
 /** Tiles share the width of a `Row` equally. */
 export function StatTile({ label, value, unit, onPress }: StatTileProps): ReactElement {
   const [width, setWidth] = useState(Infinity);
   const { fontScale } = useWindowDimensions();
+  const isNarrow = useIsNarrow();
   // A long figure shrinks to fit. Browsers have no `adjustsFontSizeToFit`.
-  const fitting = width / (String(value).length * DIGIT_WIDTH * fontScale);
+  const sizeFor = (room: number): number => room / (String(value).length * DIGIT_WIDTH * fontScale);
+  const besideUnit = sizeFor(
+    width - (unit ? spacing.xs + unit.length * UNIT_LETTER_WIDTH * fontScale : 0),
+  );
+  const fitting = besideUnit >= SMALLEST_BESIDE_UNIT ? besideUnit : sizeFor(width);
   const fontSize = Math.min(typography.figureLarge.fontSize, Math.max(12, fitting));
   return (
-    <Card onPress={onPress} style={styles.tile}>
+    <Card onPress={onPress} style={[styles.tile, isNarrow && styles.narrow]}>
       <Text variant="caption" tone="muted">
         {label}
       </Text>
@@ -58,5 +67,6 @@ const styles = StyleSheet.create({
     padding: spacing.md,
     paddingBottom: spacing.sm,
   },
+  narrow: { paddingHorizontal: spacing.sm },
   reading: { marginTop: 'auto' },
 });

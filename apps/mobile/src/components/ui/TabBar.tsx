@@ -4,7 +4,6 @@ import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, spacing } from '@/theme';
 
-import { CountBadge, withCount } from './CountBadge';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable } from './Touchable';
@@ -14,7 +13,6 @@ export type Tab<Key extends string = string> = {
   label: string;
   icon: IconName;
   activeIcon: IconName;
-  badge?: number;
 };
 
 type TabBarProps<Key extends string> = {
@@ -32,24 +30,21 @@ export function TabBar<Key extends string>({
   const insets = useSafeAreaInsets();
   return (
     <View role="tablist" style={[styles.bar, { paddingBottom: insets.bottom }]}>
-      {tabs.map(({ key, label, icon, activeIcon, badge }) => {
+      {tabs.map(({ key, label, icon, activeIcon }) => {
         const active = key === activeKey;
         const tone = active ? 'accent' : 'muted';
         return (
           <Touchable
             key={key}
             role="tab"
-            aria-label={withCount(label, badge)}
+            aria-label={label}
             aria-selected={active}
             accessibilityShowsLargeContentViewer
             accessibilityLargeContentTitle={label}
             onPress={() => onSelect(key)}
             style={styles.tab}
           >
-            <View>
-              <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
-              <CountBadge count={badge} />
-            </View>
+            <Icon name={active ? activeIcon : icon} size={24} tone={tone} />
             <Text variant="labelSmall" tone={tone} numberOfLines={1} maxFontSizeMultiplier={1.2}>
               {label}
             </Text>
@@ -68,5 +63,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   // Growing from a wide base keeps the tabs near equal while a long label still fits at 320 px.
-  tab: { flexGrow: 1, minWidth: 56, alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
 }));

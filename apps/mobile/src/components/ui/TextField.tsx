@@ -3,7 +3,7 @@ import { TextInput, View, type TextInputProps } from 'react-native';
 
 import { useColors } from '@/theme';
 
-import { Field, useFieldStyles, type FieldProps } from './Field';
+import { Field, growingWith, useFieldStyles, type FieldProps } from './Field';
 import { IconButton } from './IconButton';
 import { Text } from './Text';
 
@@ -11,6 +11,8 @@ export type TextFieldProps = FieldProps &
   Omit<TextInputProps, 'style' | 'secureTextEntry'> & {
     /** Shows a count of code points. It never cuts the text: the form's schema refuses it. */
     limit?: number;
+    /** Starts on one line and grows with the text. */
+    grows?: boolean;
     /** Hides the text and offers to reveal it. */
     password?: boolean;
     /** A unit after the text. */
@@ -24,6 +26,7 @@ export function TextField({
   hint,
   style,
   limit,
+  grows = false,
   password = false,
   suffix,
   onFocus,
@@ -63,7 +66,8 @@ export function TextField({
             setFocused(false);
             onBlur?.(event);
           }}
-          style={[styles.input, input.multiline && styles.multiline]}
+          style={[styles.input, input.multiline && styles.multiline, grows && styles.growing]}
+          {...(grows && growingWith(input.value ?? ''))}
           {...input}
         />
         {suffix ? (

@@ -1,5 +1,5 @@
 export type { Action } from './action';
-export { AppFrame, useColumnWidth } from './AppFrame';
+export { AppFrame, useColumnWidth, useIsNarrow } from './AppFrame';
 export { Avatar } from './Avatar';
 export { Banner } from './Banner';
 export { Button, type ButtonProps } from './Button';

@@ -9,16 +9,18 @@ import { Banner, Text, Touchable } from '@/components/ui';
 import { useReactions } from '@/sync/cheers';
 import { spacing } from '@/theme';
 
+import { FoldedCaption } from './FoldedCaption';
+
 interface PostFooterProps {
   post: Post;
-  /** Cuts the caption, where the picture needs the room. */
-  captionLines?: number;
+  /** Folds the caption, where the picture needs the room. */
+  isBrief?: boolean;
 }
 
-export function PostFooter({ post, captionLines }: PostFooterProps): ReactElement {
+export function PostFooter({ post, isBrief }: PostFooterProps): ReactElement {
   const target = { type: 'post', id: post.id } as const;
   const { commentCount } = useReactions(target, post);
-  const hasCommentLink = commentCount > 0 && !post.hidden && !captionLines;
+  const hasCommentLink = commentCount > 0 && !post.hidden && !isBrief;
   return (
     <View style={[styles.footer, post.hidden && styles.removed]}>
       {post.hidden ? (
@@ -30,11 +32,12 @@ export function PostFooter({ post, captionLines }: PostFooterProps): ReactElemen
       ) : (
         <ReactionBar target={target} reactions={post} />
       )}
-      {post.caption ? (
-        <Text numberOfLines={captionLines} style={!hasCommentLink && styles.last}>
-          {post.caption}
-        </Text>
-      ) : null}
+      {post.caption !== '' &&
+        (isBrief ? (
+          <FoldedCaption key={post.id} caption={post.caption} />
+        ) : (
+          <Text style={!hasCommentLink && styles.last}>{post.caption}</Text>
+        ))}
       {hasCommentLink && (
         <Touchable onPress={() => openComments(target)} style={styles.comments}>
           <Text variant="caption" tone="muted">{`View ${plural(commentCount, 'comment')}`}</Text>

@@ -32,7 +32,6 @@ const IN_VIEW = { itemVisiblePercentThreshold: 55, minimumViewTime: 80 };
 
 export function PostList(props: PostListProps): ReactElement {
   const { query, filter, view, startIndex, header, empty, listRef, onPlaceChange } = props;
-  const [isRefreshing, setRefreshing] = useState(false);
   // Indexes, since the list says nothing when other posts come to stand in the same places.
   const [visibleIndexes, setVisibleIndexes] = useState<(number | null)[]>([]);
   const posts = itemsOf(query);
@@ -52,12 +51,6 @@ export function PostList(props: PostListProps): ReactElement {
     if (!isGrid) setVisibleIndexes(viewableItems.map(({ index }) => index));
   };
 
-  const refresh = async (): Promise<void> => {
-    setRefreshing(true);
-    await reloadPosts(filter);
-    setRefreshing(false);
-  };
-
   return (
     <PagedList<Post>
       query={query}
@@ -70,8 +63,7 @@ export function PostList(props: PostListProps): ReactElement {
       keyExtractor={({ id }) => id}
       viewabilityConfig={IN_VIEW}
       onViewableItemsChanged={noteVisible}
-      refreshing={isRefreshing}
-      onRefresh={refresh}
+      reload={() => reloadPosts(filter)}
       renderItem={({ item }) =>
         isGrid ? (
           <PostTile post={item} filter={filter} />

@@ -1,5 +1,7 @@
+import { rowNumbers } from '@social-gym/domain/draft';
 import type { SetTag } from '@social-gym/domain/wall';
 import { formatSet } from '@social-gym/domain/weight';
+import { isWorkingSet } from '@social-gym/domain/workout';
 import { useState, type ReactElement } from 'react';
 
 import { dayLabel } from '@/components/common/dates';
@@ -26,7 +28,7 @@ interface TagProps {
   onChange(tag: SetTag | null): void;
 }
 
-type DoneSet = { setId: string; exercise: string; lift: string };
+type DoneSet = { setId: string; exercise: string; name: string; lift: string };
 
 /** Gives a workout's done sets in words. */
 function useDoneSets(): (workout: OwnWorkout) => DoneSet[] {
@@ -35,9 +37,14 @@ function useDoneSets(): (workout: OwnWorkout) => DoneSet[] {
   return ({ exercises }) =>
     exercises.flatMap(({ exerciseId, sets }) => {
       const { name, equipment } = exerciseOf(exerciseId);
-      return sets
-        .filter(({ done }) => done)
-        .map((set) => ({ setId: set.id, exercise: name, lift: formatSet(set, unit, equipment) }));
+      const done = sets.filter((set) => set.done);
+      const numbers = rowNumbers(done);
+      return done.map((set, index) => ({
+        setId: set.id,
+        exercise: name,
+        name: `${isWorkingSet(set) ? 'Set' : 'Warm-up'} ${numbers[index]}`,
+        lift: formatSet(set, unit, equipment),
+      }));
     });
 }
 
@@ -57,10 +64,11 @@ function SetChoices({ onChange }: Pick<TagProps, 'onChange'>): ReactElement {
         <Stack key={workout.id} gap="xs">
           <SectionHeading title={`${dayLabel(workout.localDate)} · ${workout.name || 'Workout'}`} />
           <RowGroup>
-            {doneSetsOf(workout).map(({ setId, exercise, lift }) => (
+            {doneSetsOf(workout).map(({ setId, exercise, name, lift }) => (
               <ListRow
                 key={setId}
                 title={exercise}
+                subtitle={name}
                 trailing={lift}
                 onPress={() => onChange({ workoutId: workout.id, setId })}
               />

@@ -100,7 +100,7 @@ export function Viewer({ posts, index, onSelect }: ViewerProps): ReactElement {
       </View>
       <View style={[styles.panel, { paddingBottom: insets.bottom }]}>
         <PostHeader post={post} />
-        <PostFooter post={post} captionLines={3} />
+        <PostFooter post={post} isBrief />
       </View>
     </View>
   );

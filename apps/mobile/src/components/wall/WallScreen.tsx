@@ -1,10 +1,10 @@
 import type { FlashListRef } from '@shopify/flash-list';
 import type { Post, WallScope } from '@social-gym/domain/wall';
-import { useScrollToTop } from 'expo-router';
-import { useEffect, useImperativeHandle, useRef, useState, type ReactElement } from 'react';
+import { useEffect, useRef, useState, type ReactElement } from 'react';
 import { StyleSheet } from 'react-native';
 
 import { OfflineBanner } from '@/components/common/OfflineBanner';
+import { useTabPress } from '@/components/common/useTabPress';
 import { Button, IconButton, Screen, Segmented } from '@/components/ui';
 import { reloadPosts, usePosts } from '@/data/posts';
 import { createSavedStore } from '@/data/saved-store';
@@ -40,10 +40,7 @@ export function WallScreen(): ReactElement {
     void reloadPosts(filter);
   };
 
-  // A press on the Wall's own tab.
-  const tab = useRef<{ scrollToTop(): void }>(null);
-  useImperativeHandle(tab, () => ({ scrollToTop: showNewest }));
-  useScrollToTop(tab);
+  useTabPress(showNewest);
 
   // A new draft's progress shows above the posts.
   useEffect(

@@ -4,6 +4,7 @@ import { useWindowDimensions } from 'react-native';
 import { attempt } from '@/components/common/attempt';
 import { dayLabel } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
+import { ShareSwitch } from '@/components/history/ShareSwitch';
 import { RankChange } from '@/components/leaderboard/RankChange';
 import { SaveFailureBanner } from '@/components/sync/SaveFailureBanner';
 import { SyncBanner } from '@/components/sync/SyncBanner';
@@ -15,7 +16,6 @@ import {
   Pill,
   RowGroup,
   Screen,
-  SwitchRow,
   Text,
 } from '@/components/ui';
 import { AddLiftMedia } from '@/components/wall/AddLiftMedia';
@@ -53,9 +53,7 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
         <>
           {/* It starts on, so it must never be out of sight when Done is in sight. */}
           <RowGroup>
-            <SwitchRow
-              title="Post to followers"
-              subtitle="Your lifts count for your rank either way"
+            <ShareSwitch
               value={willPost}
               onChange={(value) => changeSummary({ willPost: value })}
             />
