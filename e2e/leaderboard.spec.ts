@@ -127,3 +127,14 @@ test('a reminder comes before the bodyweight goes stale, and one tap renews it',
   await page.getByRole('button', { name: 'Confirm 82 kg' }).click();
   await expect(reminder).toBeHidden();
 });
+
+test('a reported lift leaves the board at once, and stays away', async ({ server, openApp }) => {
+  await bencher(server, '150x1', { handle: 'doubtful' });
+  const page = await openApp(await bencher(server, '80x5', { handle: 'doubter' }), '/leaderboard');
+  await page.getByRole('button', { name: /^155.0 kg: more/ }).click();
+  await page.getByRole('button', { name: 'Report this lift' }).click();
+  await page.getByRole('button', { name: /look made up/ }).click();
+  await expect(rowsOf(page)).toHaveText([/^2.*@doubter/]);
+  await page.reload();
+  await expect(rowsOf(page)).toHaveText([/^2.*@doubter/]);
+});

@@ -24,3 +24,17 @@ test('an unknown address leads back to the log', async ({ server, openApp }) => 
 
   await expect(page.getByRole('tab', { name: 'Log' })).toHaveAttribute('aria-selected', 'true');
 });
+
+test('a screen whose script is slow to arrive shows a spinner', async ({ server, openApp }) => {
+  const page = await openApp(await server.signUp(), '/', { serviceWorkers: 'block' });
+  const spinner = page.getByRole('progressbar', { name: 'Opening' });
+  let arrive = () => {};
+  const arrival = new Promise<void>((resolve) => (arrive = resolve));
+  await page.route('**/history-*.js', (route) => arrival.then(() => route.continue()));
+
+  await page.getByRole('button', { name: 'History' }).click();
+  await expect(spinner).toBeVisible();
+  arrive();
+  await expect(page.getByRole('heading', { name: 'History' })).toBeVisible();
+  await expect(spinner).toBeHidden();
+});

@@ -1,5 +1,5 @@
 import { plainDateSchema } from '../api';
-import { MINUTE_MS } from '../time';
+import { MINUTE_MS, minutesOf } from '../time';
 import type { Draft, Schedule } from './draft';
 
 export interface Span {
@@ -27,7 +27,7 @@ export function scheduleOf({ startedAt, finishedAt, localDate }: Span): Schedule
   return {
     date: localDate,
     time: `${pad(start.getHours())}:${pad(start.getMinutes())}`,
-    minutes: String(Math.round((Date.parse(finishedAt) - start.getTime()) / MINUTE_MS)),
+    minutes: String(minutesOf({ startedAt, finishedAt })),
   };
 }
 

@@ -65,3 +65,9 @@ export function weekStartOf(date: string): string {
 export function notAheadOf(instant: string, now: Date): string {
   return Date.parse(instant) - now.getTime() > 5 * MINUTE_MS ? now.toISOString() : instant;
 }
+
+/** Zero only for a workout with no known length, as an import can bring. */
+export function minutesOf(workout: { startedAt: string; finishedAt: string }): number {
+  const minutes = (Date.parse(workout.finishedAt) - Date.parse(workout.startedAt)) / MINUTE_MS;
+  return minutes > 0 ? Math.max(1, Math.round(minutes)) : 0;
+}

@@ -1,6 +1,7 @@
 import { newDraft } from '@social-gym/domain/draft';
+import { minutesOf } from '@social-gym/domain/time';
 
-import { formatDate, minutesOf } from './dates';
+import { formatDate } from './dates';
 
 test('Sunday 23:50 to Monday 00:20 lasts 30 minutes, and belongs to the Sunday', () => {
   const [start, end] = [new Date(2026, 2, 8, 23, 50), new Date(2026, 2, 9, 0, 20)];

@@ -42,9 +42,3 @@ export function formatClock(totalSeconds: number): string {
   const lead = minutes < 60 ? minutes : `${Math.floor(minutes / 60)}:${pad(minutes % 60)}`;
   return `${lead}:${pad(seconds % 60)}`;
 }
-
-/** Zero only for a workout with no known length, as an import can bring. */
-export function minutesOf(workout: { startedAt: string; finishedAt: string }): number {
-  const minutes = (Date.parse(workout.finishedAt) - Date.parse(workout.startedAt)) / MINUTE_MS;
-  return minutes > 0 ? Math.max(1, Math.round(minutes)) : 0;
-}

@@ -7,9 +7,9 @@ import { goBack } from './navigation';
 
 /**
  * Asks before a form with changes is left, by its Back button or the system's. Gives the way to
- * leave unasked, for after a save.
+ * leave unasked, for after a save. `onLeft` runs once the form is gone, its changes saved or given up.
  */
-export function useLeaveGuard(hasChanges: boolean): () => void {
+export function useLeaveGuard(hasChanges: boolean, onLeft?: () => void): () => void {
   const [isLeaving, setLeaving] = useState(false);
 
   usePreventRemove(hasChanges && !isLeaving, async () => {
@@ -24,8 +24,10 @@ export function useLeaveGuard(hasChanges: boolean): () => void {
 
   // Leaving waits for this render, which lifts the guard above.
   useEffect(() => {
-    if (isLeaving) goBack();
-  }, [isLeaving]);
+    if (!isLeaving) return;
+    goBack();
+    return onLeft;
+  }, [isLeaving, onLeft]);
 
   return () => setLeaving(true);
 }

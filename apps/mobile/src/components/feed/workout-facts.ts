@@ -1,7 +1,7 @@
 import type { SharedWorkout } from '@social-gym/domain/social';
+import { minutesOf } from '@social-gym/domain/time';
 import { formatVolume, type Unit } from '@social-gym/domain/weight';
 
-import { minutesOf } from '@/components/common/dates';
 import { plural } from '@/components/common/plural';
 import { sessionTitle } from '@/components/history/session-facts';
 import { exerciseOf } from '@/sync/exercises';

@@ -1,5 +1,5 @@
 import { searchExercises } from '@social-gym/domain/catalogue';
-import { exerciseTraitLabel } from '@social-gym/domain/exercise';
+import { exerciseTraitLabel, RANKED_LIFTS } from '@social-gym/domain/exercise';
 import { router } from 'expo-router';
 import { useState, type ReactElement } from 'react';
 
@@ -33,7 +33,7 @@ export function ExerciseList(): ReactElement {
     ...each,
     archived: each.archived && !done.has(each.id),
   }));
-  const recentIds = [...done.keys()];
+  const recentIds = done.size > 0 ? [...done.keys()] : [...RANKED_LIFTS];
   const exercises =
     text.trim() || done.size === 0
       ? searchExercises(text, { custom, recentIds })

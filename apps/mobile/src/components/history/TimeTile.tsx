@@ -1,6 +1,6 @@
+import { minutesOf } from '@social-gym/domain/time';
 import type { ReactElement } from 'react';
 
-import { minutesOf } from '@/components/common/dates';
 import { StatTile } from '@/components/ui';
 
 /** How long a workout took, or nothing if that is not known. */

@@ -1,8 +1,9 @@
 import { exerciseTraitLabel, type Exercise } from '@social-gym/domain/exercise';
 import type { DerivedRecord, RecordHistory } from '@social-gym/domain/record';
+import { minutesOf } from '@social-gym/domain/time';
 import { formatVolume, type Unit } from '@social-gym/domain/weight';
 
-import { dayLabel, minutesOf } from '@/components/common/dates';
+import { dayLabel } from '@/components/common/dates';
 import { plural } from '@/components/common/plural';
 import type { WorkoutSummary } from '@/sync/history';
 

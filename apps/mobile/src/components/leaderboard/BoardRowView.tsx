@@ -89,6 +89,6 @@ const useStyles = makeStyles((colors) => ({
   },
   narrowLifter: { gap: 6, paddingVertical: spacing.md },
   // The target keeps its width, and lends some of it to the handle.
-  video: { alignItems: 'flex-end', marginLeft: -spacing.md, paddingRight: spacing.xs },
+  video: { alignItems: 'flex-end', marginLeft: -spacing.md, paddingRight: 6 },
   score: { alignItems: 'flex-end', paddingRight: spacing.lg },
 }));

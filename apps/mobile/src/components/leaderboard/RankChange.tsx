@@ -14,8 +14,13 @@ function describe({ rank, placesGained }: RankMove): string {
   return `${move} ${placeLabel(rank)} in your class`;
 }
 
+interface RankChangeProps {
+  workout: OwnWorkout;
+  align?: 'center';
+}
+
 /** What a workout did for the lifter's ranks. It appears once the workout has reached the server. */
-export function RankChange({ workout }: { workout: OwnWorkout }): ReactElement | null {
+export function RankChange({ workout, align }: RankChangeProps): ReactElement | null {
   const { data } = useApiQuery(
     leaderboardApi.moves,
     { params: { id: workout.id } },
@@ -27,7 +32,7 @@ export function RankChange({ workout }: { workout: OwnWorkout }): ReactElement |
     workout.exercises.length > 1 ? `${LIFT_NAMES[lift]}: ` : '';
 
   return (
-    <Stack gap="xs" align="center" role="status">
+    <Stack gap="xs" align={align} role="status">
       {moves.map((move) => (
         <Pill
           key={move.lift}

@@ -41,7 +41,6 @@ export function FirstRunHero({ onStart }: { onStart: () => void }): ReactElement
       <Button size="large" icon="play" label="Log your first session" onPress={onStart} />
       <Button
         variant="onHero"
-        icon="download-outline"
         label="Import from Strong, Hevy or FitNotes"
         onPress={() => router.push('/import')}
       />

@@ -28,9 +28,14 @@ export function CommentRow({ comment }: { comment: Comment }): ReactElement {
             <Text variant="label" numberOfLines={1}>
               {author.displayName}
             </Text>
-            <Text variant="caption" tone="muted">
-              {`@${author.handle} · ${timeAgo(createdAt)}`}
-            </Text>
+            <Row gap="xs">
+              <Text variant="caption" tone="muted" numberOfLines={1}>{`@${author.handle}`}</Text>
+              <Text
+                variant="caption"
+                tone="muted"
+                style={styles.age}
+              >{`· ${timeAgo(createdAt)}`}</Text>
+            </Row>
           </Stack>
         </Touchable>
         <IconButton
@@ -62,5 +67,6 @@ const styles = StyleSheet.create({
     paddingBottom: spacing.md,
   },
   author: { flex: 1, flexDirection: 'row', alignItems: 'center', gap: spacing.md },
+  age: { flexShrink: 0 },
   words: { paddingLeft: AVATAR_SIZE + spacing.md, paddingRight: spacing.sm },
 });

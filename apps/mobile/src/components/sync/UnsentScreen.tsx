@@ -2,6 +2,7 @@ import { router } from 'expo-router';
 import type { ReactElement } from 'react';
 
 import { attempt } from '@/components/common/attempt';
+import { BusyButton } from '@/components/common/BusyButton';
 import { shortDate } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
 import { OfflineBanner } from '@/components/common/OfflineBanner';
@@ -14,8 +15,11 @@ import {
   SectionHeading,
   Stack,
   Text,
+  toast,
 } from '@/components/ui';
 import { DraftCard } from '@/components/wall/DraftCard';
+import { unanswered } from '@/data/api-failure';
+import { useConnection } from '@/data/connection';
 import { isConflict, keepOtherVersion, keepThisVersion } from '@/sync/conflicts';
 import { useDrafts } from '@/sync/drafts';
 import { workoutWrite } from '@/sync/history';
@@ -45,6 +49,11 @@ async function giveUp(
     destructive: true,
   });
   if (isSure) await attempt(() => discard(item.subject));
+}
+
+async function sendNow(): Promise<void> {
+  await syncNow();
+  if (useConnection.getState().isUnanswered) toast(unanswered().message, { tone: 'danger' });
 }
 
 function Remedies({ item }: { item: OutboxItem }): ReactElement {
@@ -95,7 +104,7 @@ export function UnsentScreen(): ReactElement {
       title="Unsent changes"
       onBack={goBack}
       banner={<OfflineBanner />}
-      footer={isWaiting && <Button label="Send now" onPress={syncNow} />}
+      footer={isWaiting && <BusyButton label="Send now" onPress={sendNow} />}
     >
       {firsts.length + drafts.length === 0 && (
         <EmptyState

@@ -58,3 +58,12 @@ test('a toast leaves by itself', () => {
   act(() => jest.advanceTimersByTime(4000));
   expect(screen.queryByText('Saved')).toBeNull();
 });
+
+test('a sheet that opens under a toast does not give it more time', () => {
+  render(<Overlays />);
+  act(() => toast('Saved'));
+  act(() => jest.advanceTimersByTime(3000));
+  act(() => void confirm(discard));
+  act(() => jest.advanceTimersByTime(1000));
+  expect(screen.queryByText('Saved', { includeHiddenElements: true })).toBeNull();
+});

@@ -9,8 +9,6 @@ import { Text } from './Text';
 import { dismissToast, useToasts, type Toast } from './toast';
 import { Touchable } from './Touchable';
 
-const READING_MS = 4000;
-const DECIDING_MS = 8000;
 /** Toasts hang under the header, clear of its buttons and of the dock and keyboard below. */
 const HEADER_HEIGHT = 72;
 
@@ -27,13 +25,13 @@ export function ToastHost({ covered }: { covered: boolean }): ReactElement {
   );
 }
 
-function ToastCard({ message, action, tone }: Toast): ReactElement {
+function ToastCard({ message, action, tone, endsAt }: Toast): ReactElement {
   const styles = useStyles();
 
   useEffect(() => {
-    const timer = setTimeout(dismissToast, action || tone === 'danger' ? DECIDING_MS : READING_MS);
+    const timer = setTimeout(dismissToast, endsAt - Date.now());
     return () => clearTimeout(timer);
-  }, [action, tone]);
+  }, [endsAt]);
 
   return (
     <View style={styles.card}>

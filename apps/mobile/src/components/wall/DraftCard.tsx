@@ -14,6 +14,7 @@ import {
   Stack,
   Text,
 } from '@/components/ui';
+import { useIsOffline } from '@/data/connection';
 import { openDraftFile, type Draft } from '@/sync/drafts';
 import { cancelUpload, discardDraft, retryDraft, useUpload } from '@/sync/uploads';
 import { makeStyles, radii, sizes, spacing } from '@/theme';
@@ -68,6 +69,7 @@ async function askToDiscard({ id }: Draft): Promise<void> {
 export function DraftCard({ draft }: { draft: Draft }): ReactElement {
   const styles = useStyles();
   const { id, mediaType, caption, tag, setback } = draft;
+  const isOffline = useIsOffline();
   const isRefused = setback?.awaits === 'another-file';
   return (
     <Card style={styles.card}>
@@ -79,7 +81,9 @@ export function DraftCard({ draft }: { draft: Draft }): ReactElement {
               {isRefused ? `This ${mediaType} cannot be posted` : 'Saved as a draft'}
             </Text>
             <Text role="alert" tone={isRefused ? 'accent' : 'muted'}>
-              {setback.message}
+              {isOffline && setback.awaits === 'connection'
+                ? 'It is posted when you are back online.'
+                : setback.message}
             </Text>
             {caption ? <Text numberOfLines={1}>{caption}</Text> : null}
             <Button

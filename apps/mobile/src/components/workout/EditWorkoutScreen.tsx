@@ -3,7 +3,6 @@ import { obstacleOf, readSchedule, setsOf, type Draft } from '@social-gym/domain
 import { deriveRecords } from '@social-gym/domain/record';
 import { byFinish } from '@social-gym/domain/workout';
 import { router, useLocalSearchParams } from 'expo-router';
-import { usePreventRemove } from 'expo-router/react-navigation';
 import { useEffect, useState, type ReactElement } from 'react';
 import { Keyboard } from 'react-native';
 
@@ -11,6 +10,7 @@ import { attempt } from '@/components/common/attempt';
 import { today } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
 import { plural } from '@/components/common/plural';
+import { useLeaveGuard } from '@/components/common/useLeaveGuard';
 import { confirm, EmptyState, LoadingState, Screen, toast } from '@/components/ui';
 import { useRefusal } from '@/store/me';
 import {
@@ -57,34 +57,18 @@ async function save(editor: Editor): Promise<boolean> {
 }
 
 function PastEditor({ id }: { id: string }): ReactElement {
-  const [isLeaving, setLeaving] = useState(false);
   const hasChanges = usePastWorkout(hasPastChanges);
   const before = { id, finishedAt: usePastWorkout(({ draft }) => finishedAtOf(draft)) };
   const earlier = useHistory().filter((each) => each.id !== id && byFinish(each, before) < 0);
   const editor = { store: pastStore, before, marks: deriveRecords(earlier).marks };
 
-  usePreventRemove(hasChanges && !isLeaving, async () => {
-    const isSure = await confirm({
-      title: 'Discard your changes?',
-      confirmLabel: 'Discard changes',
-      cancelLabel: 'Keep editing',
-      destructive: true,
-    });
-    setLeaving(isSure);
-  });
-
-  // Leaving waits for this render, which lifts the guard above.
-  useEffect(() => {
-    if (!isLeaving) return;
-    goBack();
-    return closePastWorkout;
-  }, [isLeaving]);
+  const leave = useLeaveGuard(hasChanges, closePastWorkout);
 
   return (
     <WorkoutEditor
       editor={editor}
       above={<ScheduleCard />}
-      onSave={async () => (await save(editor)) && setLeaving(true)}
+      onSave={async () => (await save(editor)) && leave()}
     />
   );
 }

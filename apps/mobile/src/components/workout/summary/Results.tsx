@@ -29,6 +29,7 @@ export function Results({ outcome }: { outcome: Outcome }): ReactElement {
       exerciseId,
       name,
       lifts: unit === accountUnit ? lifts : `${lifts} (${unit})`,
+      isWarmUpOnly: working.length === 0,
       isFirstTime: lastSets === null,
       hasRecord: record !== undefined,
     };
@@ -46,8 +47,8 @@ export function Results({ outcome }: { outcome: Outcome }): ReactElement {
           value={formatVolume(outcome.volumeKg, accountUnit)}
           unit={accountUnit}
         />
-        {isAllNew ? (
-          <StatTile label="Sets" value={total('workingSets')} />
+        {isAllNew || total('workingSets') === 0 ? (
+          <StatTile label="Sets" value={outcome.exercises.flatMap(({ sets }) => sets).length} />
         ) : (
           <StatTile
             label="Sets beaten"
@@ -68,7 +69,11 @@ export function Results({ outcome }: { outcome: Outcome }): ReactElement {
                 {line.hasRecord && <Pill tone="record" label="PR" />}
                 <Pill
                   tone={TINTS[line.outcome]}
-                  label={line.isFirstTime ? 'First time' : line.label || 'No verdict'}
+                  label={
+                    line.isFirstTime
+                      ? 'First time'
+                      : line.label || (line.isWarmUpOnly ? 'Warm-up only' : 'No verdict')
+                  }
                 />
               </>
             }

@@ -1,9 +1,9 @@
 import { useEffect, useState, type ReactElement } from 'react';
-import { useWindowDimensions } from 'react-native';
 
 import { attempt } from '@/components/common/attempt';
 import { dayLabel } from '@/components/common/dates';
 import { goBack } from '@/components/common/navigation';
+import { useIsShortWindow } from '@/components/common/useIsShortWindow';
 import { ShareSwitch } from '@/components/history/ShareSwitch';
 import { RankChange } from '@/components/leaderboard/RankChange';
 import { SaveFailureBanner } from '@/components/sync/SaveFailureBanner';
@@ -27,11 +27,9 @@ import { Celebration, hasFeats } from './Celebration';
 import { useOutcome, type Outcome } from './outcome';
 import { Results } from './Results';
 
-const SHORT_SCREEN = 750;
-
 function Summary({ outcome }: { outcome: Outcome }): ReactElement {
   const { workout } = outcome;
-  const isShort = useWindowDimensions().height < SHORT_SCREEN;
+  const isShort = useIsShortWindow();
   const isOffline = useIsOffline();
   const willPost = useActiveWorkout(({ summary }) => summary?.willPost ?? workout.shared);
   const [isFirstShowing] = useState(() => !useActiveWorkout.getState().summary?.isCelebrated);
@@ -46,7 +44,6 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
 
   const recordSetId = outcome.exercises.find(({ record }) => record)?.record?.setId;
   const addMedia = <AddLiftMedia workout={workout} setId={recordSetId} />;
-  const rank = <RankChange workout={workout} />;
   return (
     <Screen
       footer={
@@ -64,7 +61,9 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
       }
     >
       {isFirstShowing && hasFeats(outcome) ? (
-        <Celebration outcome={outcome}>{rank}</Celebration>
+        <Celebration outcome={outcome}>
+          <RankChange workout={workout} align="center" />
+        </Celebration>
       ) : (
         <Hero>
           <Pill
@@ -76,7 +75,7 @@ function Summary({ outcome }: { outcome: Outcome }): ReactElement {
           <Text variant="display" tone="onHero" level={1}>
             {workout.name ?? 'Workout done'}
           </Text>
-          {rank}
+          <RankChange workout={workout} />
         </Hero>
       )}
       <SaveFailureBanner />
