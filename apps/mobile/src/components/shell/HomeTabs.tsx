@@ -5,8 +5,6 @@ import { MiniPlayer } from '@/components/music/MiniPlayer';
 import { TabBar, type Tab } from '@/components/ui';
 import { ResumeBar } from '@/components/workout/ResumeBar';
 
-import { screenLayout } from './screenLayout';
-
 const tabs: Tab[] = [
   { key: 'index', label: 'Log', icon: 'barbell-outline', activeIcon: 'barbell' },
   { key: 'feed', label: 'Feed', icon: 'people-outline', activeIcon: 'people' },
@@ -19,7 +17,6 @@ export function HomeTabs(): ReactElement {
   return (
     <Tabs
       screenOptions={{ headerShown: false, title: 'Social Gym' }}
-      screenLayout={screenLayout}
       tabBar={({ state, navigation }) => {
         const active = state.routes[state.index];
         const select = (name: string): void => {

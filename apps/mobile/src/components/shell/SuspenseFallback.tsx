@@ -6,7 +6,7 @@ import { LoadingState, Screen } from '@/components/ui';
 export function SuspenseFallback(): ReactElement {
   return (
     <Screen>
-      <LoadingState />
+      <LoadingState label="Opening" />
     </Screen>
   );
 }
