@@ -117,7 +117,7 @@ export function LogScreen(): ReactElement {
     >
       {isLapsed && (
         <Banner
-          message="Your history stays yours to read. Logging needs a plan."
+          message="Logging needs a plan. Reading your history is always free."
           action={{ label: 'See plans', onPress: () => router.push('/paywall') }}
         />
       )}

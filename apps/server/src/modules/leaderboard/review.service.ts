@@ -12,12 +12,14 @@ import { refreshEntries } from './entries.service';
 import { findAttemptOwner, findAttempts, storeVerdict, type AttemptRow } from './review.queries';
 
 /** A moderator too learns only the weight class, never the bodyweight. */
+const DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
+
 function describe(attempt: AttemptRow, unit: Unit): string {
   const { lift, weightKg, reps, localDate, bodyweightKg } = attempt;
   const e1rm = formatScore(e1rmTenths(weightKg, reps) / 10, unit);
   const weightClass = bodyweightKg && weightClassLabel(weightClassOf(bodyweightKg), unit);
   return [
-    `${LIFT_NAMES[lift]} ${formatWeight(weightKg, unit)} ${unit} × ${reps} on ${localDate}`,
+    `${LIFT_NAMES[lift]} ${formatWeight(weightKg, unit)} ${unit} × ${reps} on ${DAY.format(new Date(localDate))}`,
     `Estimated 1RM ${e1rm} ${unit}${weightClass ? `, in the ${weightClass} class` : ''}`,
   ].join('\n');
 }

@@ -17,7 +17,7 @@ import type { Lift } from '@social-gym/domain/workout';
 import type { ReactElement } from 'react';
 import { Keyboard, StyleSheet } from 'react-native';
 
-import { Button, Row, Stack, Text, useColumnWidth } from '@/components/ui';
+import { Button, Row, Stack, Text, useIsNarrow } from '@/components/ui';
 import { useRacks } from '@/store/exercise-settings';
 import { radii, spacing } from '@/theme';
 
@@ -39,7 +39,6 @@ const WEIGHT_MEANINGS: Partial<Record<Equipment, string>> = {
   bodyweight: ' added',
   assisted: ' help',
 };
-const NARROW = 360;
 
 function standingOf(set: DraftSet, last: Lift | null | undefined, gauge: Gauge): string {
   if (!last) return '';
@@ -76,7 +75,7 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
   const { exercise, unit, step, rows } = useGuide(entryId);
   const set = useDraft((draft) => placeOf(draft, draft.currentSetId)?.set);
   const rack = useRacks((racks) => racks[unit]);
-  const isNarrow = useColumnWidth() < NARROW;
+  const isNarrow = useIsNarrow();
   const nudge = useNudge(unit, step, exercise.equipment === 'barbell' ? rack.bar : step);
   const row = rows.find(({ id }) => id === set?.id);
   if (!set || !row) return null;
