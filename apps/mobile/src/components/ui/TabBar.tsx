@@ -58,10 +58,17 @@ export function TabBar<Key extends string>({
 const useStyles = makeStyles((colors) => ({
   bar: {
     flexDirection: 'row',
+    justifyContent: 'space-around',
     borderTopWidth: 1,
     borderTopColor: colors.border,
     backgroundColor: colors.card,
   },
-  // Growing from a wide base keeps the tabs near equal while a long label still fits at 320 px.
-  tab: { flexGrow: 1, minWidth: '18%', alignItems: 'center', gap: 2, paddingVertical: spacing.sm },
+  // Just under a fifth keeps the tabs evenly spaced, and leaves a long label room at 320 px.
+  tab: {
+    flexShrink: 1,
+    minWidth: '18%',
+    alignItems: 'center',
+    gap: 2,
+    paddingVertical: spacing.sm,
+  },
 }));
