@@ -239,7 +239,10 @@ describe('finishing', () => {
     const marks = { maxWeight: 800, e1rm: 933 };
     const draft = draftOf(entry('80x5'));
     const asks = ({ entries }: d.Draft, weightKg: number) =>
-      d.needsVouching(entries[0]!, { weightKg, reps: 5 }, marks, 'barbell');
+      d.needsVouching(entries[0]!, { weightKg, reps: 5 }, marks, {
+        equipment: 'barbell',
+        stepKg: 2.5,
+      });
     const vouched = d.vouchFor(draft, draft.entries[0]!.id, { weightKg: 110, reps: 5 });
     expect([asks(draft, 97.5), asks(draft, 110)]).toEqual([false, true]);
     expect([asks(vouched, 112.5), asks(vouched, 185)]).toEqual([false, true]);

@@ -1,5 +1,4 @@
-import type { Equipment } from '../exercise';
-import { e1rmTenths, isLikelyTypo, weightTenths, type Marks } from '../record';
+import { e1rmTenths, isLikelyTypo, weightTenths, type Loadable, type Marks } from '../record';
 import type { Lift } from '../workout';
 import { changeEntry, type Draft, type DraftEntry } from './draft';
 
@@ -8,9 +7,9 @@ export function needsVouching(
   entry: DraftEntry,
   lift: Lift,
   marks: Marks | undefined,
-  equipment: Equipment,
+  exercise: Loadable,
 ): boolean {
-  if (!isLikelyTypo(lift, marks, equipment)) return false;
+  if (!isLikelyTypo(lift, marks, exercise)) return false;
   const raised = entry.vouched.reduce<Marks>(
     ({ maxWeight, e1rm }, { weightKg, reps }) => ({
       maxWeight: Math.max(maxWeight, weightTenths(weightKg)),
@@ -18,7 +17,7 @@ export function needsVouching(
     }),
     marks!,
   );
-  return isLikelyTypo(lift, raised, equipment);
+  return isLikelyTypo(lift, raised, exercise);
 }
 
 export function vouchFor(draft: Draft, entryId: string, lift: Lift): Draft {

@@ -32,11 +32,27 @@ export function flashingSetIds(
 const isFarAbove = (tenths: number, mark: number): boolean =>
   mark > 0 && tenths > mark * TYPO_RATIO;
 
+/** How an exercise is loaded. */
+export interface Loadable {
+  equipment: Equipment;
+  stepKg: number;
+}
+
 /** Whether a set is more than 25% above either record. */
-export function isLikelyTypo(set: Lift, marks: Marks | undefined, equipment: Equipment): boolean {
+export function isLikelyTypo(
+  { weightKg, reps }: Lift,
+  marks: Marks | undefined,
+  { equipment, stepKg }: Loadable,
+): boolean {
   if (!marks || equipment === 'assisted') return false;
+  // One step up is the target, however large a share of a light weight that is.
+  const isAboveTop = (kg: number): boolean => weightTenths(kg) > marks.maxWeight;
+  const isOneStepUp = isAboveTop(weightKg) && !isAboveTop(weightKg - stepKg);
+  const judgedKg = isOneStepUp ? weightKg - stepKg : weightKg;
+  // An e1RM below the top weight is a warm-up's: the heavy sets had too many reps to give one.
+  const e1rm = marks.e1rm < marks.maxWeight ? 0 : marks.e1rm;
   return (
-    isFarAbove(weightTenths(set.weightKg), marks.maxWeight) ||
-    isFarAbove(e1rmTenths(set.weightKg, set.reps), marks.e1rm)
+    isFarAbove(weightTenths(judgedKg), marks.maxWeight) ||
+    isFarAbove(e1rmTenths(judgedKg, reps), e1rm)
   );
 }

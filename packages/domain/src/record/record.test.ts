@@ -197,6 +197,7 @@ describe('records', () => {
 
 describe('while logging', () => {
   const marks = { maxWeight: 800, e1rm: 933 };
+  const barbell = { equipment: 'barbell', stepKg: 2.5 };
 
   it('flashes a set that beats history and the done sets before it', () => {
     const sets = setsOf([
@@ -217,7 +218,28 @@ describe('while logging', () => {
     [100.1, 1, true],
     [95, 10, true],
   ])('doubts %d × %d: %s', (weightKg, reps, doubted) => {
-    expect(isLikelyTypo({ weightKg, reps }, marks, 'barbell')).toBe(doubted);
-    expect(isLikelyTypo({ weightKg, reps }, { maxWeight: 0, e1rm: 0 }, 'barbell')).toBe(false);
+    expect(isLikelyTypo({ weightKg, reps }, marks, barbell)).toBe(doubted);
+    expect(isLikelyTypo({ weightKg, reps }, { maxWeight: 0, e1rm: 0 }, barbell)).toBe(false);
+  });
+
+  it.each([
+    ['kg', 2.5],
+    ['lb', 5],
+  ])('never doubts one step up in %s, however light the weight', (unit, step) => {
+    const exercise = { equipment: 'dumbbell', stepKg: toKg(step, unit) };
+    for (let weight = 0.25; weight < 4 * step; weight += 0.25) {
+      const kg = toKg(weight, unit);
+      const light = { maxWeight: weightTenths(kg), e1rm: e1rmTenths(kg, 8) };
+      const doubts = (change) =>
+        isLikelyTypo({ weightKg: stepWeightKg(kg, change, unit), reps: 8 }, light, exercise);
+      expect([doubts(step), doubts(2 * step)]).toEqual([false, true]);
+    }
+  });
+
+  it('does not hold a set against the e1RM of a warm-up', () => {
+    // After 10 × 10 and 20 × 12.
+    const highReps = { maxWeight: 200, e1rm: 133 };
+    expect(isLikelyTypo({ weightKg: 25, reps: 8 }, highReps, barbell)).toBe(false);
+    expect(isLikelyTypo({ weightKg: 200, reps: 8 }, highReps, barbell)).toBe(true);
   });
 });

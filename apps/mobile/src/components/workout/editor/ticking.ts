@@ -11,7 +11,7 @@ import {
   vouchFor,
   type SetField,
 } from '@social-gym/domain/draft';
-import { formatSet } from '@social-gym/domain/weight';
+import { formatSet, toKg } from '@social-gym/domain/weight';
 import { Keyboard, type TextInput } from 'react-native';
 
 import { confirm, toast } from '@/components/ui';
@@ -34,11 +34,13 @@ function typoQuestion(editor: Editor, setId: string): (() => Promise<boolean>) |
   const lift = place && liftOf(place.set);
   if (!place || !lift) return null;
   const { id, name, equipment } = exerciseOf(place.entry.exerciseId);
-  if (!needsVouching(place.entry, lift, editor.marks.get(id), equipment)) return null;
+  const { unit, step } = settingsOf(id);
+  const exercise = { equipment, stepKg: toKg(step, unit) };
+  if (!needsVouching(place.entry, lift, editor.marks.get(id), exercise)) return null;
 
   return async () => {
     const isRight = await confirm({
-      title: `Is ${formatSet(lift, settingsOf(id).unit, equipment)} right?`,
+      title: `Is ${formatSet(lift, unit, equipment)} right?`,
       message: `That is more than 25% above your ${name} record, so it may be a typo.`,
       confirmLabel: 'Yes, I lifted it',
       cancelLabel: 'Fix it',
