@@ -53,6 +53,17 @@ test('the hero proposes the routine that is due, and starts it with the targets 
   expect(await screen.findByText('0 of 5 sets done')).toBeOnTheScreen();
 });
 
+test('the hero shows the top of a ramp, and starts the whole of it', async () => {
+  await newDevice();
+  await logged('Pull', { deadlift: '100x5 120x5 140x3' }, 2);
+  renderScreen(<LogScreen />);
+
+  await screen.findByLabelText('Deadlift: last time 140 × 3, target 142.5 × 3');
+  await tap('Beat last time');
+
+  expect(await startedRows()).toEqual(['100 × 5, 120 × 5, 142.5 × 3']);
+});
+
 test('a target follows the unit and step of its exercise', async () => {
   await newDevice();
   await logged('Push', { 'bench-press': '45.359237x5' }, 2);

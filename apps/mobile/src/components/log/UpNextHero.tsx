@@ -1,5 +1,5 @@
 import type { PlannedExercise } from '@social-gym/domain/draft';
-import { targetFor } from '@social-gym/domain/progression';
+import { heaviestSets, targetFor } from '@social-gym/domain/progression';
 import { daysBetween } from '@social-gym/domain/time';
 import { formatSet, formatSets } from '@social-gym/domain/weight';
 import { isWorkingSet } from '@social-gym/domain/workout';
@@ -30,7 +30,9 @@ function TargetLine({ exerciseId, reps }: PlannedExercise): ReactElement {
   const ownUnit = unit === useUnit() ? '' : ` (${unit})`;
   const lastSets = useLastTime(exerciseId)?.sets ?? [];
   const target = targetFor(lastSets, { equipment, unit, step, repGoal: reps });
-  const lastTime = formatSets(lastSets.filter(isWorkingSet), unit, equipment);
+  // The sets that the target is taken from. A whole ramp would not fit.
+  const topSets = heaviestSets(lastSets.filter(isWorkingSet), { equipment, unit });
+  const lastTime = formatSets(topSets, unit, equipment);
   const next = target && formatSet(target.headline, unit, equipment);
   return (
     <Row
