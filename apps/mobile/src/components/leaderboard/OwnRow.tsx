@@ -51,7 +51,7 @@ function RankedRow({
     <Touchable aria-label={spoken.filter(Boolean).join('. ')} onPress={onJump} style={styles.row}>
       <RankMark rank={rank} />
       <Avatar name={displayName ?? ''} uri={avatarUrl} />
-      <Row grow wrap style={styles.about}>
+      <Row grow wrap lineGap={2}>
         <Text variant="label">You</Text>
         {movement && (
           <Pill
@@ -98,6 +98,5 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.accentTint,
   },
   unranked: { paddingLeft: spacing.md, paddingRight: 6 },
-  about: { rowGap: 2 },
   score: { flexShrink: 0 },
 }));

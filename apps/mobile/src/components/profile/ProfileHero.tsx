@@ -55,7 +55,7 @@ export function ProfileHero({ lifter, tags, counts, children }: ProfileHeroProps
         </Stack>
       </Row>
       {counts && (
-        <Row wrap gap="xl" style={styles.counts}>
+        <Row wrap gap="xl" lineGap={0} style={styles.counts}>
           <Count
             count={counts.followers}
             label={counts.followers === 1 ? 'follower' : 'followers'}
@@ -75,5 +75,5 @@ export function ProfileHero({ lifter, tags, counts, children }: ProfileHeroProps
 
 const styles = StyleSheet.create({
   handle: { maxWidth: '100%' },
-  counts: { marginVertical: -6, rowGap: 0 },
+  counts: { marginVertical: -6 },
 });

@@ -1,9 +1,8 @@
 import type { ReactElement, ReactNode } from 'react';
-import { ScrollView, useWindowDimensions } from 'react-native';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
 
 import { makeStyles, radii, sizes, spacing } from '@/theme';
 
-import { Row } from './Flex';
 import { Icon, type IconName } from './Icon';
 import { Text } from './Text';
 import { Touchable, type TouchableProps } from './Touchable';
@@ -44,11 +43,7 @@ export function ChipRow({ children, wrap }: ChipRowProps): ReactElement {
   const { width, height } = useWindowDimensions();
   // A mouse cannot swipe, so on a large window no chip may lie beyond the edge.
   if (wrap || Math.min(width, height) > sizes.column)
-    return (
-      <Row wrap style={styles.wrapped}>
-        {children}
-      </Row>
-    );
+    return <View style={styles.wrapped}>{children}</View>;
   return (
     <ScrollView
       horizontal
@@ -74,7 +69,7 @@ const useStyles = makeStyles((colors) => ({
     backgroundColor: colors.card,
   },
   selected: { borderColor: colors.text, backgroundColor: colors.text },
-  wrapped: { gap: 6 },
+  wrapped: { flexDirection: 'row', flexWrap: 'wrap', alignItems: 'center', gap: 6 },
   scroller: { flexGrow: 0, flexShrink: 0, marginHorizontal: -spacing.lg },
   line: { gap: 6, paddingHorizontal: spacing.lg },
 }));

@@ -8,6 +8,8 @@ type FlexProps = ViewProps & {
   align?: ViewStyle['alignItems'];
   justify?: ViewStyle['justifyContent'];
   wrap?: boolean;
+  /** Between wrapped lines, if not the gap. In a browser a gap in `style` would lose to ours. */
+  lineGap?: number;
   /** Takes the free space of its parent. */
   grow?: boolean;
 };
@@ -17,12 +19,14 @@ export function Stack({
   align,
   justify,
   wrap,
+  lineGap,
   grow,
   style,
   ...rest
 }: FlexProps): ReactElement {
   const layout: ViewStyle = {
     gap: gap === 'none' ? 0 : spacing[gap],
+    rowGap: lineGap,
     alignItems: align,
     justifyContent: justify,
     flexWrap: wrap ? 'wrap' : undefined,

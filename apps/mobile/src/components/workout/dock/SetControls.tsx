@@ -103,7 +103,7 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
 
   return (
     <Stack gap="sm" style={styles.controls}>
-      <Row wrap justify="space-between" style={styles.caption}>
+      <Row wrap lineGap={0} justify="space-between">
         <Text variant="caption" tone="muted" maxFontSizeMultiplier={1.4}>
           <Text variant="labelSmall" maxFontSizeMultiplier={1.4}>
             {`${exercise.name}, ${row.name}`}
@@ -133,6 +133,5 @@ export function SetControls({ entryId }: { entryId: string }): ReactElement | nu
 
 const styles = StyleSheet.create({
   controls: { paddingHorizontal: spacing.lg, paddingVertical: spacing.md },
-  caption: { rowGap: 0 },
   figure: { width: '100%', height: '100%', paddingBottom: spacing.lg, borderRadius: radii.small },
 });

@@ -105,7 +105,7 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
         />
       </Row>
       {(isCurrent || tag) && (
-        <Row wrap style={styles.facts}>
+        <Row wrap lineGap={6} style={styles.facts}>
           {isCurrent && targetButton}
           {tag && (
             <Pill tone={isCurrent ? 'onHero' : 'info'} icon="link" label={`Superset ${tag}`} />
@@ -143,7 +143,7 @@ export function ExerciseHead({ entryId, guide }: { entryId: string; guide: Guide
 const styles = StyleSheet.create({
   head: { paddingTop: spacing.xs, paddingLeft: spacing.lg, paddingRight: spacing.xs },
   name: { paddingVertical: 9, paddingRight: spacing.xs },
-  facts: { rowGap: 6, paddingRight: spacing.md, paddingBottom: spacing.md },
+  facts: { paddingRight: spacing.md, paddingBottom: spacing.md },
   // The target keeps its full height for a thumb, and takes up only that of its pill.
   snug: { marginVertical: -11 },
   note: { marginTop: -spacing.sm, paddingVertical: spacing.xs, paddingRight: spacing.md },
