@@ -15,6 +15,8 @@ import { boardsAround } from './cells';
 export interface Scope {
   userIds: string[];
   lifts: readonly RankedLift[];
+  /** Given when these new workouts are all that changed: an entry above them needs no look. */
+  addedWorkoutIds?: string[];
 }
 
 export interface StoredAttempt extends Attempt {
@@ -53,6 +55,7 @@ export function fingerprintOf(attempts: StoredAttempt[]): string {
     .join(' ');
 }
 
+const BEST_SCORE = sql`cast(bests->'e1rm'->>'tenths' as integer)`;
 const epochMs = (time: Sql): Sql => sql`(extract(epoch from ${time}) * 1000)::bigint`;
 
 /**
@@ -61,11 +64,17 @@ const epochMs = (time: Sql): Sql => sql`(extract(epoch from ${time}) * 1000)::bi
  */
 export function findEvidence(
   db: Db,
-  { userIds, lifts }: Scope,
+  { userIds, lifts, addedWorkoutIds }: Scope,
   now: Date,
   exceptWorkoutId = '',
 ): Promise<Evidence[]> {
   const own = sql`user_id = u.id and lift = l.lift`;
+  const isUnchallenged = addedWorkoutIds
+    ? sql`exists (
+        select from leaderboard_entries where ${own} and due_at > ${now} and score > all (
+          select coalesce(${BEST_SCORE}, 0) from workout_bests
+          where workout_id = any(${textList(addedWorkoutIds)}) and exercise_id = l.lift))`
+    : sql`false`;
   return query(
     db,
     prepared(sql`
@@ -83,7 +92,7 @@ export function findEvidence(
                   or workout_id in (select workout_id from leaderboard_attempts
                                     where ${own} and verdict = 'struck')
                 then workout_id end as doubted
-            from workout_bests, cast(bests->'e1rm'->>'tenths' as integer) score
+            from workout_bests, ${BEST_SCORE} score
             where user_id = u.id and exercise_id = l.lift and score > 0
               and finished_at > ${new Date(now.getTime() - RANKING_MS)}
               and workout_id <> ${exceptWorkoutId}
@@ -99,7 +108,7 @@ export function findEvidence(
            from leaderboard_attempts where ${own} and held_until is not null)) as stored
       from users u, jsonb_to_recordset(${json(lifts.map((lift) => ({ lift, ...PLAUSIBLE[lift] })))})
         l (lift text, "timesBodyweight" float8, "capKg" float8)
-      where u.id = any(${textList(userIds)})`),
+      where u.id = any(${textList(userIds)}) and not ${isUnchallenged}`),
   );
 }
 

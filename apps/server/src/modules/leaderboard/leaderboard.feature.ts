@@ -18,9 +18,11 @@ export const leaderboard: Feature = {
   },
   jobs: [{ name: 'leaderboard', cron: '0 * * * *', run: refreshDue }],
   reactions: {
-    async history(context, trx, { userId, exerciseIds }) {
+    async history(context, trx, { userId, workoutIds, exerciseIds, rewritten }) {
       const lifts = exerciseIds.filter(isRankedLift);
-      if (lifts.length > 0) await refreshEntries(context, trx, { userIds: [userId], lifts });
+      if (lifts.length === 0) return;
+      const addedWorkoutIds = rewritten ? undefined : workoutIds;
+      await refreshEntries(context, trx, { userIds: [userId], lifts, addedWorkoutIds });
     },
     lifter: (context, trx, { userId }) => refreshLifters(context, trx, [userId]),
     purge: (context, trx, { userId }) => removeLifter(context, trx, userId),

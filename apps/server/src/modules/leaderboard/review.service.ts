@@ -11,9 +11,9 @@ import type { Reportable } from '../../reportable';
 import { refreshEntries } from './entries.service';
 import { findAttemptOwner, findAttempts, storeVerdict, type AttemptRow } from './review.queries';
 
-/** A moderator too learns only the weight class, never the bodyweight. */
 const DAY = new Intl.DateTimeFormat('en-GB', { dateStyle: 'medium', timeZone: 'UTC' });
 
+/** A moderator too learns only the weight class, never the bodyweight. */
 function describe(attempt: AttemptRow, unit: Unit): string {
   const { lift, weightKg, reps, localDate, bodyweightKg } = attempt;
   const e1rm = formatScore(e1rmTenths(weightKg, reps) / 10, unit);

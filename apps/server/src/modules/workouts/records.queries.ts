@@ -9,6 +9,9 @@ export interface Span {
   from: string;
 }
 
+/** Hidden from the planner, as `textList` hides a length, and for the same reason. */
+const startOf = ({ from }: Span): Sql => sql`(select ${from}::timestamptz)`;
+
 export interface BestsRow {
   workoutId: string;
   finishedAt: string;
@@ -44,7 +47,8 @@ export interface SpanRow extends Marks {
 }
 
 /** Per exercise: the marks that stood before the span, and each workout's bests within it. */
-export function findSpan(trx: Db, userId: string, { exerciseIds, from }: Span): Promise<SpanRow[]> {
+export function findSpan(trx: Db, userId: string, span: Span): Promise<SpanRow[]> {
+  const from = startOf(span);
   const own = sql`user_id = ${userId} and exercise_id = e.id`;
   const markOf = (kind: RecordKind): Sql => sql`coalesce((
     select tenths from records where ${own} and kind = ${kind} and achieved_at < ${from}
@@ -57,7 +61,7 @@ export function findSpan(trx: Db, userId: string, { exerciseIds, from }: Span): 
           is not null as was_done_before,
         (select json_agg(json_build_array(workout_id, extract(epoch from finished_at) * 1000, bests))
          from workout_bests where ${own} and finished_at >= ${from}) as later
-      from unnest(${textList(exerciseIds)}) e (id)`),
+      from unnest(${textList(span.exerciseIds)}) e (id)`),
   );
 }
 
@@ -80,7 +84,7 @@ export async function replaceRecords(
         returning exercise_id, kind, achieved_at, workout_id)
       delete from records
       where user_id = ${userId} and exercise_id = any(${textList(span.exerciseIds)})
-        and kind in ('maxWeight', 'e1rm') and achieved_at >= ${span.from}
+        and kind in ('maxWeight', 'e1rm') and achieved_at >= ${startOf(span)}
         and (exercise_id, kind, achieved_at, workout_id) not in (select * from kept)`),
   );
 }
