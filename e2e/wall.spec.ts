@@ -1,4 +1,5 @@
 import type { Page } from '@playwright/test';
+import { cheerApi } from '@social-gym/domain/reactions';
 import { wallApi } from '@social-gym/domain/wall';
 
 import { samplePhoto, sampleVideo } from '../apps/server/src/testing/media-samples';
@@ -6,9 +7,9 @@ import { postMedia, upload } from '../apps/server/src/testing/posts';
 import { logWorkout } from '../apps/server/src/testing/workouts';
 import { expect, expectAccessible, test } from './support/fixtures';
 import { goOffline } from './support/session';
+import { dragFingers } from './support/touch';
+import { button } from './support/workout';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const postOf = (page: Page, caption: string | RegExp) =>
   page.getByRole('article').filter({ hasText: caption });
 const tileOf = (page: Page, caption: string) => button(page, new RegExp(`: ${caption}$`));
@@ -191,4 +192,59 @@ test('the views keep their place, and the viewer swipes, edits and deletes', asy
   await button(page, 'Delete').click();
   await expect(tileOf(page, 'Set 39')).toBeInViewport();
   await expect(tileOf(page, 'Top set')).toBeHidden();
+});
+
+test('a finger pulls to refresh, pinches and swipes', async ({ server, openApp }) => {
+  const lifter = await server.signUp();
+  // More than a page, so that the refresh meets the loading of the next one.
+  const { id: mediaId } = await upload(lifter);
+  for (let n = 0; n < 40; n += 1) await postMedia(lifter, { mediaId });
+  await postMedia(lifter, { caption: 'Before the pull' });
+  const page = await openApp(lifter, '/wall', { hasTouch: true });
+  await expectPicture(page, 'Before the pull');
+  await postMedia(await server.signUp(), { caption: 'After the pull' });
+  await expect(button(page, 'New posts')).toBeVisible();
+  await dragFingers(page, { x: 200, y: 250, down: 200 });
+  await expect(button(page, 'New posts')).toBeHidden();
+
+  await tileOf(page, 'After the pull').tap();
+  const picture = page.getByRole('img', { name: /After the pull$/ });
+  const width = async () => (await picture.boundingBox())?.width;
+  await expect.poll(width).toBe(390);
+  await dragFingers(page, { x: 170, y: 300, right: -120 }, { x: 220, y: 300, right: 120 });
+  await expect.poll(width).toBeGreaterThan(700);
+
+  // Enlarged, a drag moves about the picture. At its own size, the same drag turns the page.
+  await dragFingers(page, { x: 330, y: 300, right: -270 });
+  await dragFingers(page, { x: 20, y: 300, right: 165 }, { x: 370, y: 300, right: -165 });
+  await expect.poll(width).toBe(390);
+  await dragFingers(page, { x: 330, y: 300, right: -270 });
+  await expect(page.getByRole('img', { name: /Before the pull$/ })).toBeInViewport();
+});
+
+test('a cheer that came while the socket was down shows once it is back', async ({
+  server,
+  openApp,
+}) => {
+  const lifter = await server.signUp();
+  const { id } = await postMedia(lifter);
+  const cheer = async () =>
+    (await server.signUp()).call(cheerApi.put, { params: { targetType: 'post', targetId: id } });
+  const page = await openApp(lifter);
+  const line = { isUp: true, cut: async () => {} };
+  await page.routeWebSocket(/./, (socket) => {
+    line.cut = () => socket.close();
+    return line.isUp ? socket.connectToServer() : line.cut();
+  });
+  await page.goto(`/posts/${id}`);
+  await expect(button(page, /^Cheer/)).toBeVisible();
+  await cheer();
+  await expect(button(page, 'Cheer, 1 cheer')).toBeVisible();
+
+  line.isUp = false;
+  await line.cut();
+  await cheer();
+  await expect(button(page, 'Cheer, 1 cheer')).toBeVisible();
+  line.isUp = true;
+  await expect(button(page, 'Cheer, 2 cheers')).toBeVisible();
 });

@@ -1,7 +1,7 @@
 import { FlashList, type FlashListProps, type FlashListRef } from '@shopify/flash-list';
 import type { ReactElement, Ref } from 'react';
 
-import { Button, LoadingState } from '@/components/ui';
+import { Button, LoadingState, PullToRefresh } from '@/components/ui';
 import { itemsOf, type PagedQuery } from '@/data/queries';
 
 import { isGone, QueryView } from './QueryView';
@@ -27,7 +27,11 @@ export function PagedList<Item>({
   ...list
 }: PagedListProps<Item>): ReactElement {
   const pull = usePullToRefresh(reload);
-  const loadMore = (): void => void query.fetchNextPage();
+  const loadMore = async (): Promise<void> => {
+    // By default the next page cancels a refresh that is under way, and the old top would stay.
+    if (query.isRefetching) await query.refetch({ cancelRefetch: false });
+    await query.fetchNextPage({ cancelRefetch: false });
+  };
 
   const footer = query.isFetchingNextPage ? (
     <LoadingState label="Loading more" />
@@ -41,11 +45,11 @@ export function PagedList<Item>({
       data={isGone(query.error) ? [] : items}
       keyboardShouldPersistTaps="handled"
       maintainVisibleContentPosition={{ disabled: true }}
-      {...pull}
+      refreshControl={<PullToRefresh {...pull} />}
       onEndReachedThreshold={2}
       onEndReached={() => {
         if (query.hasNextPage && !query.isFetchingNextPage && !query.isFetchNextPageError)
-          loadMore();
+          void loadMore();
       }}
       ListEmptyComponent={<QueryView query={query}>{() => empty}</QueryView>}
       ListFooterComponent={footer}

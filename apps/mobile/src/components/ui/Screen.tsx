@@ -1,9 +1,10 @@
 import type { ReactElement, ReactNode, Ref } from 'react';
-import { KeyboardAvoidingView, Platform, RefreshControl, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Platform, ScrollView, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 
 import { makeStyles, spacing } from '@/theme';
 
+import { PullToRefresh } from './PullToRefresh';
 import { ScreenHeader, type ScreenHeaderProps } from './ScreenHeader';
 import { useFooterEdge } from './useFooterEdge';
 
@@ -58,7 +59,7 @@ export function Screen({
             tabIndex={Platform.OS === 'web' ? 0 : undefined}
             keyboardShouldPersistTaps="handled"
             refreshControl={
-              onRefresh && <RefreshControl refreshing={refreshing} onRefresh={onRefresh} />
+              onRefresh && <PullToRefresh refreshing={refreshing} onRefresh={onRefresh} />
             }
             style={styles.fill}
             contentContainerStyle={[styles.content, body]}

@@ -16,6 +16,7 @@ export { Overlays } from './Overlays';
 export { Pill } from './Pill';
 export { ProgressBar } from './ProgressBar';
 export { choose, confirm, type Choice } from './prompts';
+export { PullToRefresh } from './PullToRefresh';
 export { Divider, RowGroup } from './RowGroup';
 export { Screen, type ScreenProps } from './Screen';
 export { SearchField } from './SearchField';
