@@ -6,8 +6,8 @@ import { createResetLink } from '../apps/server/src/modules/auth/reset.service';
 import { TEST_PASSWORD } from '../apps/server/src/testing/lifters';
 import { logWorkout } from '../apps/server/src/testing/workouts';
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/workout';
 
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
 const field = (page: Page, name: string) => page.getByLabel(name, { exact: true });
 
 async function addAuthenticator(page: Page) {

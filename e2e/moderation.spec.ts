@@ -1,13 +1,10 @@
-import type { Page } from '@playwright/test';
-
 import { clearBoards } from '../apps/server/src/testing/leaderboard';
 import { sampleVideo } from '../apps/server/src/testing/media-samples';
 import { cheer, comment, report, shareWorkout } from '../apps/server/src/testing/moderation';
 import { postMedia } from '../apps/server/src/testing/posts';
 import { logWorkout } from '../apps/server/src/testing/workouts';
 import { expect, expectAccessible, test } from './support/fixtures';
-
-const button = (page: Page, name: string) => page.getByRole('button', { name, exact: true });
+import { button } from './support/workout';
 
 test.beforeEach(({ server }) => clearBoards(server.context.db));
 

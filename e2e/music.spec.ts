@@ -1,9 +1,8 @@
 import type { Page } from '@playwright/test';
 
 import { expect, expectAccessible, test } from './support/fixtures';
+import { button } from './support/workout';
 
-const button = (page: Page, name: string | RegExp) =>
-  page.getByRole('button', { name, exact: true });
 const position = (page: Page) =>
   page.locator('audio').evaluate((audio: HTMLAudioElement) => audio.currentTime);
 const systemTitle = (page: Page) => page.evaluate(() => navigator.mediaSession.metadata?.title);

@@ -3,7 +3,11 @@ import type { Page } from '@playwright/test';
 import { TEST_PASSWORD, type TestLifter } from '../../apps/server/src/testing/lifters';
 
 /** Signs in on Welcome, then opens a path. */
-export async function signIn(page: Page, lifter: TestLifter, path = '/'): Promise<void> {
+export async function signIn(
+  page: Page,
+  lifter: Pick<TestLifter, 'url' | 'email'>,
+  path = '/',
+): Promise<void> {
   await page.goto(lifter.url);
   await page.getByLabel('E-mail', { exact: true }).fill(lifter.email);
   await page.getByLabel('Password', { exact: true }).fill(TEST_PASSWORD);
