@@ -222,23 +222,28 @@ test('a finger pulls to refresh, pinches and swipes', async ({ server, openApp }
   await expect(page.getByRole('img', { name: /Before the pull$/ })).toBeInViewport();
 });
 
-test('a cheer that came while the socket was down shows once it is back', async ({
+test('a cheer shows though it came before the post was watched, or with the socket down', async ({
   server,
   openApp,
 }) => {
   const lifter = await server.signUp();
-  const { id } = await postMedia(lifter);
+  const { id } = await postMedia(lifter, { caption: 'Top set' });
   const cheer = async () =>
     (await server.signUp()).call(cheerApi.put, { params: { targetType: 'post', targetId: id } });
   const page = await openApp(lifter);
-  const line = { isUp: true, cut: async () => {} };
+  const line = { isUp: true, cut: async () => {}, letThrough: () => {} };
+  const isLetThrough = new Promise<void>((resolve) => (line.letThrough = resolve));
   await page.routeWebSocket(/./, (socket) => {
     line.cut = () => socket.close();
-    return line.isUp ? socket.connectToServer() : line.cut();
+    if (!line.isUp) return line.cut();
+    const toServer = socket.connectToServer();
+    socket.onMessage((frame) => isLetThrough.then(() => toServer.send(frame)));
   });
-  await page.goto(`/posts/${id}`);
+  await page.goto('/wall');
+  await tileOf(page, 'Top set').click();
   await expect(button(page, /^Cheer/)).toBeVisible();
   await cheer();
+  line.letThrough();
   await expect(button(page, 'Cheer, 1 cheer')).toBeVisible();
 
   line.isUp = false;

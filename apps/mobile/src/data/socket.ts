@@ -26,7 +26,7 @@ let lastRef = 0;
 let watchTimer: ReturnType<typeof setTimeout> | undefined;
 const listeners = new Set<{ type: string; listener: (data: never) => void }>();
 const questions = new Map<Frame['ref'], (answer: Frame | null) => void>();
-const watchers = new Set<{ topic: string }>();
+const watchers = new Set<{ topic: string; catchUp: () => void; heardOn?: WebSocket }>();
 
 function emit(type: string, data?: unknown): void {
   for (const each of listeners) if (each.type === type) each.listener(data as never);
@@ -77,14 +77,26 @@ export async function ask<Data extends z.ZodType, Reply extends z.ZodType>(
 
 function sendWatchList(): void {
   watchTimer = undefined;
-  const topics = [...new Set([...watchers].map(({ topic }) => topic))].slice(-MAX_WATCHED_TOPICS);
+  const socket = openSocket;
+  if (!socket) return;
+  const listed = [...watchers];
+  const topics = [...new Set(listed.map(({ topic }) => topic))].slice(-MAX_WATCHED_TOPICS);
+  const catchUpNewcomers = (): void => {
+    for (const watcher of listed) {
+      if (watchers.has(watcher) && watcher.heardOn !== socket) watcher.catchUp();
+      watcher.heardOn = socket;
+    }
+  };
   // The list goes again on the next connection.
-  ask(watchEvent, { topics }).catch(() => {});
+  ask(watchEvent, { topics }).then(catchUpNewcomers, () => {});
 }
 
-/** Asks for a topic's events until the returned function is called. */
-export function watchTopic(topic: string): () => void {
-  const watcher = { topic };
+/**
+ * Asks for a topic's events until the returned function is called. `catchUp` runs whenever they
+ * start to come, since any from before that are missed.
+ */
+export function watchTopic(topic: string, catchUp: () => void): () => void {
+  const watcher = { topic, catchUp };
   const sendSoon = (): void => {
     if (openSocket) watchTimer ??= setTimeout(sendWatchList, WATCH_DELAY_MS);
   };

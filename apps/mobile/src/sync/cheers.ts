@@ -14,7 +14,7 @@ import { create } from 'zustand';
 
 import { call } from '@/data/api';
 import { createSavedStore } from '@/data/saved-store';
-import { onServerEvent, onSocketOpen, watchTopic } from '@/data/socket';
+import { onServerEvent, watchTopic } from '@/data/socket';
 import { userStorage } from '@/data/user-storage';
 
 import { defineWrite, enqueue } from './outbox';
@@ -69,7 +69,6 @@ export function setCheer(target: ReactionTarget, cheered: boolean): Promise<void
   return enqueue(cheerWrite, `cheer/${topicOf(target)}`, { target, cheered });
 }
 
-const onScreen = new Set<{ target: ReactionTarget }>();
 const doubted = new Map<string, ReactionTarget>();
 let lookUpTimer: ReturnType<typeof setTimeout> | undefined;
 
@@ -94,15 +93,10 @@ export function refreshReactions(target: ReactionTarget): void {
 }
 
 /** Keeps a target's totals live while the calling component is mounted. */
-export function useLiveReactions({ type, id }: ReactionTarget): Partial<Reactions> | undefined {
+function useLiveReactions({ type, id }: ReactionTarget): Partial<Reactions> | undefined {
   useEffect(() => {
-    const shown = { target: { type, id } };
-    const stopWatching = watchTopic(topicOf(shown.target));
-    onScreen.add(shown);
-    return () => {
-      stopWatching();
-      onScreen.delete(shown);
-    };
+    const target = { type, id };
+    return watchTopic(topicOf(target), () => refreshReactions(target));
   }, [type, id]);
   return useCheers(({ confirmed }) => confirmed[topicOf({ type, id })]);
 }
@@ -135,7 +129,6 @@ export function startCheers(): () => void {
     onServerEvent(commentCountEvent, ({ count, ...params }) =>
       hear(targetOfParams(params), { commentCount: count }),
     ),
-    onSocketOpen(() => onScreen.forEach(({ target }) => refreshReactions(target))),
   ];
   return () => {
     stops.forEach((stop) => stop());

@@ -3,23 +3,23 @@ import {
   commentApi,
   commentCountEvent,
   paramsOfTarget,
+  topicOf,
   type Comment,
   type ReactionTarget,
 } from '@social-gym/domain/reactions';
 import { useEffect } from 'react';
 
 import { refetch, useApiList, type PagedQuery } from '@/data/queries';
-import { onServerEvent, onSocketOpen } from '@/data/socket';
-import { refreshReactions, useLiveReactions } from '@/sync/cheers';
+import { onServerEvent, watchTopic } from '@/data/socket';
+import { refreshReactions } from '@/sync/cheers';
 
 /** A target's comments, read again whenever one comes or goes. */
 export function useComments({ type, id }: ReactionTarget): PagedQuery<Page<Comment>> {
   const params = paramsOfTarget({ type, id });
-  useLiveReactions({ type, id });
   useEffect(() => {
     const reload = (): void => void refetch(commentApi.list);
     const stops = [
-      onSocketOpen(reload),
+      watchTopic(topicOf({ type, id }), reload),
       onServerEvent(commentCountEvent, ({ targetType, targetId }) => {
         if (targetType === type && targetId === id) reload();
       }),
